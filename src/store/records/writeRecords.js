@@ -1,0 +1,50 @@
+import {sameContent} from '../../utils/records/merge.js';
+import {fieldErrors, tidyRecord} from '../../utils/records/schema.js';
+import {nextStamp} from '../../utils/records/stamp.js';
+import {canAdd} from '../premium/allowance.js';
+import {recordsWritten} from './recordsSlice.js';
+
+/**
+ * The one way in for the user's edits: all of `edits` are stored, in one action, or none.
+ *
+ * An edit is `{type, fields}`. With the id of a stored record, `fields` are laid over that record
+ * as it stands now (`undefined` clears one); otherwise they make a new record. A delete is the
+ * edit `{id, deleted: true}`. An edit that changes nothing is not written, since it would
+ * overwrite another device's real edit.
+ *
+ * Returns `{ok: true, records}`, one for each edit, or `{ok: false, reason: 'limit', type}`,
+ * or `{ok: false, reason: 'invalid', index, errors}` with a message for each wrong field.
+ */
+export const writeRecords = edits => (dispatch, getState, api) => {
+  const {tables} = getState().records;
+  const now = new Date(api.now()).toISOString();
+  const records = [];
+  const changes = [];
+  const added = {};
+
+  for (const {type, fields} of edits) {
+    const stored = fields.id ? tables[type][fields.id] : undefined;
+    const record = tidyRecord(type, stored ? {...stored, ...fields} : fields);
+    record.id ??= api.newId();
+    record.deleted ??= false;
+    record.updatedAt = nextStamp(stored, now);
+
+    const errors = fieldErrors(type, record);
+    if (errors) return {ok: false, reason: 'invalid', index: records.length, errors};
+    const unchanged = stored && sameContent(stored, record);
+    records.push(unchanged ? stored : record);
+    if (!unchanged) changes.push({type, record});
+    if (!record.deleted && (!stored || stored.deleted)) added[type] = (added[type] ?? 0) + 1;
+  }
+
+  const type = Object.keys(added).find(each => !dispatch(canAdd(each, added[each])));
+  if (type) return {ok: false, reason: 'limit', type};
+  if (changes.length) dispatch(recordsWritten({changes}));
+  return {ok: true, records};
+};
+
+/** As `writeRecords`, for one edit. Its success is `{ok: true, record}`. */
+export const writeRecord = (type, fields) => dispatch => {
+  const result = dispatch(writeRecords([{type, fields}]));
+  return result.ok ? {ok: true, record: result.records[0]} : result;
+};

@@ -1,0 +1,20 @@
+import {createSlice} from '@reduxjs/toolkit';
+
+export const storageSlice = createSlice({
+  name: 'storage',
+  initialState: {saveError: null},
+  reducers: {
+    saveFailed(state, {payload}) {
+      state.saveError = payload;
+    },
+    saveRecovered(state) {
+      state.saveError = null;
+    },
+  },
+});
+
+export const {saveFailed, saveRecovered} = storageSlice.actions;
+export const selectSaveError = state => state.storage.saveError;
+
+/** Saves now. A failure needs no handling here: it reaches the user as `saveError`. */
+export const saveNow = () => (dispatch, getState, api) => api.flush().catch(() => {});

@@ -1,0 +1,49 @@
+import {UNITS} from '../records/choices.js';
+
+// Fractions of a spool add up with float noise.
+export const roundQuantity = quantity => Math.round(quantity * 1e6) / 1e6;
+
+/** Pieces are a bare count: "52", "2 spools", "0.5 cape". */
+export function formatQuantity(quantity, unit) {
+  const count = roundQuantity(quantity);
+  if (unit === 'pcs') return String(count);
+  return `${count} ${unit}${count > 0 && count <= 1 ? '' : 's'}`;
+}
+
+/** Different units are never added together: "40 + 1 pack". */
+export function formatTotal(materials) {
+  const totals = {};
+  for (const {unit, quantity} of materials) totals[unit] = (totals[unit] ?? 0) + quantity;
+  const held = UNITS.filter(unit => totals[unit] > 0);
+  return held.map(unit => formatQuantity(totals[unit], unit)).join(' + ') || '0';
+}
+
+/** "52 in Top drawer", or "98: 83 in Top drawer, 15 in Travel kit". Empty places are left out. */
+export function formatStock(materials, placeOf) {
+  const byPlace = new Map();
+  for (const material of materials) {
+    if (material.quantity <= 0) continue;
+    const place = placeOf(material.locationId);
+    if (!byPlace.has(place)) byPlace.set(place, []);
+    byPlace.get(place).push(material);
+  }
+  const parts = [...byPlace]
+    .sort(([a], [b]) => a.sortOrder - b.sortOrder)
+    .map(([place, held]) => `${formatTotal(held)} in ${place.name}`);
+  if (parts.length <= 1) return parts[0] ?? 'None left';
+  return `${formatTotal(materials)}: ${parts.join(', ')}`;
+}
+
+const VULGAR = {'¼': ' 1/4', '½': ' 1/2', '¾': ' 3/4'};
+
+/**
+ * A quantity as people type it: "12", "0.5", "0,5", "1/2", "1½", "-3". NaN for anything else,
+ * and for "1,000", which is one to some tiers and a thousand to others.
+ */
+export function parseQuantity(typed) {
+  const text = typed.replace(/[¼½¾]/, mark => VULGAR[mark]).trim();
+  if (/^[1-9]\d{0,2},\d{3}$/.test(text)) return NaN;
+  if (/^[-+]?(\d+[.,]?\d*|[.,]\d+)$/.test(text)) return Number(text.replace(',', '.')) + 0;
+  const [, whole = 0, top, bottom] = /^(?:(\d+) +)?(\d+)\/([1-9]\d*)$/.exec(text) ?? [];
+  return Number(whole) + top / bottom;
+}

@@ -1,0 +1,14 @@
+/** Set above what tiers bring. Past one of these the answer is a refusal that names it. */
+export const LIMITS = {
+  text: 200,
+  notes: 10_000,
+  locationName: 40,
+  patternName: 80,
+  quantity: 1_000_000_000,
+  barcodes: 50,
+  recipeLines: 100,
+  photoBytes: 5 * 1024 * 1024,
+  csvBytes: 20 * 1024 * 1024,
+  csvRows: 50_000,
+  syncPage: 500,
+};

@@ -1,0 +1,132 @@
+import {CATEGORIES, EYES, GAPES, HOOK_TYPES, SHAPES, UNITS} from './choices.js';
+import {flag, id, instant, integer, listOf, matching, number, oneOf, text} from './fieldRules.js';
+import {LIMITS} from './limits.js';
+
+// The one description of a record, for forms, imports, the server and a Wi-Fi peer.
+// A record travels as a change: `{type, record}`.
+
+const always = () => true;
+const required = (label, rule, when = always) => ({label, rule, when});
+const optional = (label, rule) => ({label, rule});
+
+const shortText = text(LIMITS.text);
+const amount = number(0, LIMITS.quantity);
+const notes = optional('Notes', text(LIMITS.notes));
+const photoKey = optional('Photo', matching(/^[0-9a-f]{64}$/, 'a SHA-256 in hex'));
+const category = required('Category', oneOf(CATEGORIES));
+const colour = optional('Colour', shortText);
+const size = optional('Size', shortText);
+
+const stamped = {
+  id: required('Id', id),
+  updatedAt: required('updatedAt', instant),
+  deleted: required('deleted', flag),
+};
+
+const FIELDS = {
+  location: {
+    ...stamped,
+    name: required('Name', text(LIMITS.locationName)),
+    sortOrder: required('Sort order', integer),
+    movedTo: optional('movedTo', id),
+  },
+  // Describes a hook outside the chart or, under a chart hook's id, corrects that hook.
+  customHook: {
+    ...stamped,
+    manufacturer: optional('Maker', shortText),
+    model: required('Model', shortText),
+    use: optional('Use', shortText),
+    type: optional('Type', oneOf(HOOK_TYPES)),
+    shankX: optional('Shank', number(-20, 20)),
+    wireX: optional('Wire', number(-20, 20)),
+    gapeClass: optional('Gape', oneOf(GAPES)),
+    eye: optional('Eye', oneOf(EYES)),
+    shape: optional('Shape', oneOf(SHAPES)),
+    barbless: optional('Barbless', flag),
+    finish: optional('Finish', shortText),
+    discontinued: optional('Discontinued', flag),
+  },
+  material: {
+    ...stamped,
+    category,
+    name: required('Name', shortText),
+    brand: optional('Brand', shortText),
+    colour,
+    size,
+    quantity: required('Quantity', amount),
+    unit: required('Unit', oneOf(UNITS)),
+    locationId: required('Location', id),
+    hookId: required('Hook', id, material => material.category === 'hook'),
+    photoKey,
+    notes,
+    barcodes: optional('Barcodes', listOf(matching(/^\d{8,14}$/, 'digits'), LIMITS.barcodes)),
+  },
+  pattern: {
+    ...stamped,
+    name: required('Name', text(LIMITS.patternName)),
+    notes,
+    photoKey,
+    // Room for the lines that several devices added to one recipe unaware of each other.
+    lineOrder: optional('Line order', listOf(id, LIMITS.recipeLines * 10)),
+  },
+  recipeLine: {
+    ...stamped,
+    patternId: required('Pattern', id),
+    position: required('Position', integer),
+    role: required('Role', shortText),
+    category,
+    materialId: optional('Material', id),
+    hookId: optional('Hook', id),
+    hookSize: optional('Hook size', shortText),
+    description: optional('Description', shortText),
+    colour,
+    size,
+    quantityNeeded: required('Quantity needed', amount),
+  },
+};
+
+export const RECORD_TYPES = Object.keys(FIELDS);
+
+export const perType = build => Object.fromEntries(RECORD_TYPES.map(type => [type, build(type)]));
+
+const FIELD_LISTS = new Map(
+  RECORD_TYPES.map(type => [
+    type,
+    Object.entries(FIELDS[type]).map(([name, field]) => ({name, ...field})),
+  ]),
+);
+
+const isAbsent = value => value === undefined || value === null || value === '';
+
+/** A message for each field that is wrong, by field name; null for a sound record. */
+export function fieldErrors(type, record) {
+  let errors = null;
+  for (const {name, label, rule, when} of FIELD_LISTS.get(type)) {
+    const value = record[name];
+    const problem = isAbsent(value) ? when?.(record) && 'is required' : rule(value);
+    if (problem) (errors ??= {})[name] = `${label} ${problem}`;
+  }
+  return errors;
+}
+
+/** Why a change from outside (a server, a peer, a request) cannot be stored; null if it can. */
+export function changeError(change) {
+  const {type, record} = change ?? {};
+  if (!FIELD_LISTS.has(type)) return `Type must be one of ${RECORD_TYPES.join(', ')}`;
+  if (typeof record !== 'object' || record === null) return 'Record must be an object';
+  for (const name in record) {
+    if (!FIELDS[type][name]?.rule) return `Unknown field ${name.slice(0, 40)}`;
+  }
+  const errors = fieldErrors(type, record);
+  return errors && Object.values(errors).join('; ');
+}
+
+/** The stored form of a draft: known fields only, text trimmed, empty fields left out. */
+export function tidyRecord(type, draft) {
+  const record = {};
+  for (const {name} of FIELD_LISTS.get(type)) {
+    const value = typeof draft[name] === 'string' ? draft[name].trim() : draft[name];
+    if (!isAbsent(value) && value.length !== 0) record[name] = value;
+  }
+  return record;
+}
