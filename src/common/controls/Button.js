@@ -1,0 +1,56 @@
+import {ActivityIndicator, Pressable} from 'react-native';
+import {sizes, space} from '../../theme/spacing.js';
+import {themedStyles, usePalette} from '../../theme/useTheme.js';
+import {Icon} from '../display/Icon.js';
+import {Text} from '../display/Text.js';
+
+const TONES = {primary: 'onAction', secondary: 'action', plain: 'action', danger: 'missing'};
+
+/** `kind` is primary, secondary, plain or danger. `spoken` replaces a label that needs context. */
+export function Button({label, spoken, icon, kind = 'primary', busy, disabled, onPress, style}) {
+  const styles = useStyles();
+  const palette = usePalette();
+  const tone = TONES[kind];
+  return (
+    <Pressable
+      role="button"
+      aria-label={spoken ?? label}
+      aria-busy={busy}
+      disabled={disabled || busy}
+      onPress={onPress}
+      style={({pressed}) => [
+        styles.button,
+        styles[kind],
+        pressed && styles.pressed,
+        disabled && styles.disabled,
+        style,
+      ]}>
+      {busy ? <ActivityIndicator aria-hidden color={palette[tone]} /> : null}
+      {icon && !busy ? <Icon name={icon} size={22} tone={tone} /> : null}
+      <Text bold centred tone={tone} style={styles.label}>
+        {label}
+      </Text>
+    </Pressable>
+  );
+}
+
+const useStyles = themedStyles(palette => ({
+  button: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.sm,
+    maxWidth: '100%',
+    minHeight: sizes.touch,
+    paddingHorizontal: space.md,
+    paddingVertical: space.xs,
+    borderRadius: sizes.corner,
+  },
+  primary: {backgroundColor: palette.action},
+  secondary: {borderWidth: 1, borderColor: palette.action, backgroundColor: palette.card},
+  plain: {paddingHorizontal: space.sm},
+  danger: {borderWidth: 1, borderColor: palette.missing},
+  pressed: {opacity: 0.7},
+  disabled: {opacity: 0.45},
+  label: {flexShrink: 1},
+}));

@@ -1,0 +1,46 @@
+import {Pressable} from 'react-native';
+import {sizes, space} from '../../theme/spacing.js';
+import {themedStyles} from '../../theme/useTheme.js';
+import {Icon} from '../display/Icon.js';
+import {Text} from '../display/Text.js';
+
+/** `role` is button, checkbox (a toggle) or radio (one of several). */
+export function Chip({label, spoken, role = 'button', selected, icon, trailingIcon, onPress}) {
+  const styles = useStyles();
+  const tone = selected ? 'onAction' : 'action';
+  const leading = icon ?? (role === 'checkbox' && selected ? 'check' : null);
+  return (
+    <Pressable
+      role={role}
+      aria-label={spoken ?? label}
+      aria-checked={role === 'button' ? undefined : Boolean(selected)}
+      onPress={onPress}
+      style={({pressed}) => [styles.chip, selected && styles.selected, pressed && styles.pressed]}>
+      {leading ? <Icon name={leading} size={18} tone={tone} /> : null}
+      <Text variant="detail" bold tone={tone} style={styles.label}>
+        {label}
+      </Text>
+      {trailingIcon ? <Icon name={trailingIcon} size={18} tone={tone} /> : null}
+    </Pressable>
+  );
+}
+
+const useStyles = themedStyles(palette => ({
+  chip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.xs,
+    minWidth: sizes.touch,
+    maxWidth: '100%',
+    minHeight: sizes.touch,
+    paddingHorizontal: space.sm + space.xs,
+    borderWidth: 1,
+    borderRadius: sizes.corner,
+    borderColor: palette.outline,
+    backgroundColor: palette.card,
+  },
+  selected: {borderColor: palette.action, backgroundColor: palette.action},
+  pressed: {opacity: 0.7},
+  label: {flexShrink: 1},
+}));
