@@ -1,0 +1,16 @@
+// A developer's door onto the code that the screens call. Each command is a file in tools/ask/.
+
+const USAGE = `Usage:
+  node tools/ask.js match              one JSON request a line on standard input
+  node tools/ask.js stash STASH.csv    one query a line on standard input
+  node tools/ask.js import FILE.csv`;
+
+const [command, ...args] = process.argv.slice(2);
+
+if (['match', 'stash', 'import'].includes(command)) {
+  const {run} = await import(`./ask/${command}.js`);
+  await run(...args);
+} else {
+  console.error(USAGE);
+  process.exitCode = 2;
+}
