@@ -70,7 +70,7 @@ const useStyles = themedStyles(palette => ({
   compact: {minHeight: sizes.touch + space.xs},
   pressed: {backgroundColor: palette.pressed},
   text: {flex: 1},
-  accessory: {flexDirection: 'row', alignItems: 'center', paddingRight: space.sm},
+  accessory: {flexDirection: 'row', alignItems: 'center', gap: space.sm, paddingRight: space.sm},
   footer: {gap: space.sm, paddingHorizontal: space.md, paddingBottom: space.sm + space.xs},
   rib: {position: 'absolute', top: 0, bottom: 0, width: sizes.rib, backgroundColor: palette.copper},
 }));

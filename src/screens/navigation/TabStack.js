@@ -1,6 +1,6 @@
 import {CommonActions, StackActions} from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
-import {useCallback, useMemo} from 'react';
+import {useCallback, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {EmptyState} from '../../common/display/EmptyState.js';
 import {SplitView} from '../../common/layout/SplitView.js';
@@ -15,11 +15,10 @@ const replaceDetail = (name, params) => state =>
     ? StackActions.push(name, params)
     : CommonActions.reset({...state, index: 1, routes: [state.routes[0], {name, params}]});
 
-function Panes({tab, state, navigation, children}) {
+function Panes({list, state, navigation, children}) {
   const {twoPanes} = useLayout();
   const {dispatch} = navigation;
   const open = useCallback((name, params) => dispatch(replaceDetail(name, params)), [dispatch]);
-  const list = useMemo(() => <tab.List />, [tab]);
   return (
     <OpenContext value={open}>
       <OpenedContext value={twoPanes ? state.routes[1] : undefined}>
@@ -29,9 +28,9 @@ function Panes({tab, state, navigation, children}) {
   );
 }
 
-function FirstScreen({tab: {List, icon, prompt}}) {
+function FirstScreen({list, tab: {icon, prompt}}) {
   const {twoPanes} = useLayout();
-  if (!twoPanes) return <List />;
+  if (!twoPanes) return list;
   return (
     <View style={styles.prompt}>
       <EmptyState icon={icon} title={prompt} />
@@ -41,11 +40,12 @@ function FirstScreen({tab: {List, icon, prompt}}) {
 
 /** A tab: its list, and a stack of screens that covers the list or, on a tablet, sits beside it. */
 export function TabStack({tab}) {
+  const [list] = useState(<tab.List />); // One element, so that navigating does not redraw the list.
   return (
     <Stack.Navigator
       screenOptions={{headerShown: false}}
-      layout={props => <Panes tab={tab} {...props} />}>
-      <Stack.Screen name="List">{() => <FirstScreen tab={tab} />}</Stack.Screen>
+      layout={props => <Panes list={list} {...props} />}>
+      <Stack.Screen name="List">{() => <FirstScreen list={list} tab={tab} />}</Stack.Screen>
       {Object.entries(SCREENS).map(([name, component]) => (
         <Stack.Screen key={name} name={name} component={component} />
       ))}
