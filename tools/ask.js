@@ -7,9 +7,14 @@ const USAGE = `Usage:
 
 const [command, ...args] = process.argv.slice(2);
 
-if (['match', 'stash', 'import'].includes(command)) {
+const ARGUMENTS = {match: 0, stash: 1, import: 1};
+
+if (ARGUMENTS[command] === args.length) {
   const {run} = await import(`./ask/${command}.js`);
-  await run(...args);
+  await run(...args).catch(error => {
+    console.error(error.message);
+    process.exitCode = 1;
+  });
 } else {
   console.error(USAGE);
   process.exitCode = 2;

@@ -1,6 +1,5 @@
 import {CATEGORIES} from '../records/choices.js';
-
-const capitalised = word => word[0].toUpperCase() + word.slice(1);
+import {capitalised} from '../text/phrases.js';
 
 export const CATEGORY_LABELS = Object.fromEntries(
   CATEGORIES.map(each => [each, capitalised(each)]),

@@ -10,3 +10,5 @@ export function listed(names, most = 3) {
   const last = shown.pop() ?? '';
   return shown.length ? `${shown.join(', ')} and ${last}` : last;
 }
+
+export const capitalised = text => text.charAt(0).toUpperCase() + text.slice(1);

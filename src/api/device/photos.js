@@ -1,0 +1,84 @@
+import {fromBase64, toBase64} from '@exodus/bytes/base64.js';
+import fs from 'react-native-fs';
+import {launchCamera, launchImageLibrary} from 'react-native-image-picker';
+import ImageResizer from 'react-native-image-resizer';
+import {LIMITS} from '../../utils/records/limits.js';
+import {requestCamera} from './cameraPermission.js';
+import {pathOf} from './paths.js';
+
+// A photo's key is its SHA-256. Only the key is stored, since iOS moves Documents on an update.
+
+const LONG_EDGE = 1600;
+const QUALITY = 80;
+const FOLDER = `${fs.DocumentDirectoryPath}/photos`;
+
+const pathFor = key => `${FOLDER}/${key}.jpg`;
+const listeners = new Set();
+let arrivals = 0;
+
+/** Moves a finished file into place under its hash, so that a photo is never half written. */
+async function keep(path, expectedKey) {
+  try {
+    if (Number((await fs.stat(path)).size) > LIMITS.photoBytes)
+      throw new Error('The photo is over 5 MB.');
+    const key = await fs.hash(path, 'sha256');
+    if (expectedKey && key !== expectedKey) throw new Error('The photo was damaged on its way.');
+    await fs.mkdir(FOLDER);
+    if (!(await fs.exists(pathFor(key)))) await fs.moveFile(path, pathFor(key));
+    listeners.forEach(listener => listener(key));
+    return key;
+  } finally {
+    if (await fs.exists(path)) await fs.unlink(path);
+  }
+}
+
+export const photos = {
+  /** From the 'camera' or 'library': `{key}`, `{cancelled: true}` or `{denied: true}`. */
+  async pick(source) {
+    // The picker itself reports a refused camera as a black screen or an unnamed error.
+    if (source === 'camera' && !(await requestCamera())) return {denied: true};
+    const launch = source === 'camera' ? launchCamera : launchImageLibrary;
+    const {assets, didCancel, errorCode, errorMessage} = await launch({mediaType: 'photo'});
+    if (didCancel) return {cancelled: true};
+    if (errorCode === 'permission') return {denied: true};
+    if (errorCode === 'camera_unavailable') throw new Error('No camera is available.');
+    if (errorCode) throw new Error(errorMessage ?? 'The photo could not be read.');
+
+    // Redrawing without `keepMeta` is what drops the GPS position.
+    const keepMeta = false;
+    const resized = await ImageResizer.createResizedImage(
+      assets[0].uri,
+      LONG_EDGE,
+      LONG_EDGE,
+      'JPEG',
+      QUALITY,
+      0,
+      null,
+      keepMeta,
+      {onlyScaleDown: true},
+    );
+    return {key: await keep(pathOf(resized.uri))};
+  },
+
+  uri: key => `file://${pathFor(key)}`,
+  has: key => fs.exists(pathFor(key)),
+  read: async key => fromBase64(await fs.readFile(pathFor(key), 'base64')),
+
+  async keys() {
+    const files = (await fs.exists(FOLDER)) ? await fs.readDir(FOLDER) : [];
+    return files.map(file => file.name.replace('.jpg', ''));
+  },
+
+  /** Rejects unless `bytes` are the photo that `key` names. */
+  async write(key, bytes) {
+    const path = `${fs.CachesDirectoryPath}/arriving-${Date.now()}-${++arrivals}`;
+    await fs.writeFile(path, toBase64(bytes), 'base64');
+    await keep(path, key);
+  },
+
+  /** Calls `listener(key)` for each photo that arrives; returns the function that stops it. */
+  watch(listener) {
+    listeners.add(listener);
+    return () => listeners.delete(listener);
+  },
+};

@@ -1,0 +1,3 @@
+import {DetailPage} from '../../navigation/DetailPage.js';
+
+export const SignInScreen = () => <DetailPage title="SignInScreen" />;

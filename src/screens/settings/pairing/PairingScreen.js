@@ -1,0 +1,3 @@
+import {DetailPage} from '../../navigation/DetailPage.js';
+
+export const PairingScreen = () => <DetailPage title="PairingScreen" />;

@@ -1,0 +1,43 @@
+import {findHook} from '../../utils/hooks/lookup.js';
+import {hookName} from '../../utils/hooks/names.js';
+import {writeRecord} from '../records/writeRecords.js';
+import {chart, selectCatalogue} from './catalogue.js';
+
+const CORRECTABLE = [
+  'type',
+  'shankX',
+  'wireX',
+  'gapeClass',
+  'eye',
+  'shape',
+  'barbless',
+  'finish',
+  'discontinued',
+];
+
+export const saveOwnHook = fields => (dispatch, getState) => {
+  const same =
+    fields.model && findHook(selectCatalogue(getState()), fields.manufacturer ?? '', fields.model);
+  if (same && same.id !== fields.id) {
+    return {
+      ok: false,
+      reason: 'invalid',
+      errors: {model: `${hookName(same)} is already in the chart`},
+    };
+  }
+  return dispatch(writeRecord('customHook', {...fields, deleted: false}));
+};
+
+/** Keeps only what differs from the chart, so that the chart's later fixes still show through. */
+export function correctHook(id, values) {
+  const hook = chart.byId.get(id);
+  const fields = CORRECTABLE.map(name => [
+    name,
+    values[name] === hook[name] ? undefined : values[name],
+  ]);
+  const deleted = fields.every(([, value]) => value === undefined);
+  return writeRecord('customHook', {id, model: hook.model, ...Object.fromEntries(fields), deleted});
+}
+
+/** Undoes a correction, or takes an own hook off the list. Materials linked to it keep its name. */
+export const removeCustomHook = id => writeRecord('customHook', {id, deleted: true});

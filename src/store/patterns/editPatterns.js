@@ -1,0 +1,50 @@
+import {lineFields} from '../../utils/patterns/lines.js';
+import {LIMITS} from '../../utils/records/limits.js';
+import {writeRecord, writeRecords} from '../records/writeRecords.js';
+
+const lineEdit = fields => ({type: 'recipeLine', fields});
+
+/**
+ * Saves the editor's `form`, `{name, notes, photoKey, lines}`, which began as `initial`. Only what
+ * the user touched is written, so whatever sync changed meanwhile stands. A line with no id is new.
+ */
+export const savePattern =
+  ({patternId, form, initial}) =>
+  (dispatch, getState, api) => {
+    if (form.lines.length > Math.max(LIMITS.recipeLines, initial.lines.length)) {
+      return {
+        ok: false,
+        reason: 'invalid',
+        errors: {lines: `A recipe can have at most ${LIMITS.recipeLines} lines`},
+      };
+    }
+    const id = patternId ?? api.newId();
+    const ids = form.lines.map(line => line.id ?? api.newId());
+    const kept = initial.lines.filter(line => ids.includes(line.id));
+    const removed = initial.lines.filter(line => !ids.includes(line.id));
+    const end = Math.max(-1, ...initial.lines.map(line => line.position)) + 1;
+
+    const changed = ['name', 'notes', 'photoKey'].filter(
+      name => !patternId || form[name] !== initial[name],
+    );
+    const fields = Object.fromEntries(changed.map(name => [name, form[name]]));
+    if (patternId && kept.some((line, at) => line.id !== ids[at])) fields.lineOrder = ids;
+
+    return dispatch(
+      writeRecords([
+        {type: 'pattern', fields: {...fields, id, deleted: false}},
+        ...removed.map(line => lineEdit({id: line.id, deleted: true})),
+        ...form.lines.flatMap((line, at) =>
+          initial.lines.includes(line)
+            ? []
+            : [lineEdit({position: end + at, ...line, id: ids[at], patternId: id, deleted: false})],
+        ),
+      ]),
+    );
+  };
+
+/** Its lines stay as they are, so that a later edit from another device brings the recipe back whole. */
+export const deletePattern = id => writeRecord('pattern', {id, deleted: true});
+
+export const linkLine = (line, material) =>
+  writeRecord('recipeLine', {id: line.id, ...lineFields.material(material)});

@@ -1,0 +1,3 @@
+import {createSlice} from '@reduxjs/toolkit';
+
+export const syncStatusSlice = createSlice({name: 'syncStatus', initialState: {}, reducers: {}});

@@ -1,0 +1,90 @@
+import {makerKey, markCodes, squash} from '../hooks/codes.js';
+import {findHook} from '../hooks/lookup.js';
+import {hookName} from '../hooks/names.js';
+import {formatQuantity} from '../materials/quantity.js';
+import {twinKey} from '../materials/twins.js';
+import {placeKey} from '../places/places.js';
+import {splitTokens} from '../words/tokens.js';
+import {createRowReader} from './readRow.js';
+
+/** With no model cell, a hook's name may give its number: "TMC 100 Dry Fly". */
+function hookInName(catalogue, maker, name) {
+  const tokens = markCodes(splitTokens(`${maker} ${name}`), catalogue);
+  const code = tokens.find(token => token.hooks?.length === 1);
+  return (
+    findHook(catalogue, maker, name) ?? (code && maker && findHook(catalogue, maker, code.raw))
+  );
+}
+
+/**
+ * Turns rows into the edits that would import them, one `addRow` at a time so that a screen can
+ * show progress. Nothing is stored here. `lines` has the line of each material, in order.
+ */
+export function createImportPlan({headers, mapping, catalogue, places, placeOf, materials, newId}) {
+  const readRow = createRowReader(headers, mapping);
+  const plan = {edits: [], lines: [], skipped: [], warnings: []};
+  const placeIds = new Map(places.map(place => [placeKey(place.name), place.id]));
+  const placeIdOfCell = new Map([['', places[0].id]]);
+  const hookIds = new Map();
+  const standing = new Map(
+    materials.map(each => [`${placeOf(each.locationId).id}\n${twinKey(each)}`, each]),
+  );
+  let sortOrder = places[places.length - 1].sortOrder;
+
+  function create(type, fields) {
+    const id = newId();
+    plan.edits.push({type, fields: {id, ...fields}});
+    return id;
+  }
+
+  function placeIdFor(name) {
+    if (!placeIdOfCell.has(name)) {
+      const key = placeKey(name);
+      if (!placeIds.has(key)) placeIds.set(key, create('location', {name, sortOrder: ++sortOrder}));
+      placeIdOfCell.set(name, placeIds.get(key));
+    }
+    return placeIdOfCell.get(name);
+  }
+
+  function hookIdFor({category, name, brand, hook_manufacturer: maker, hook_model: given}, line) {
+    if (!given && category !== 'hook') return undefined;
+    const manufacturer = maker || brand;
+    const model = given || name;
+    const cells = `${maker}\n${brand}\n${model}`;
+    if (hookIds.has(cells)) return hookIds.get(cells);
+
+    const found = given
+      ? (!maker && findHook(catalogue, '', given)?.own && findHook(catalogue, '', given)) ||
+        findHook(catalogue, manufacturer, given)
+      : hookInName(catalogue, manufacturer, name);
+    const key = `${makerKey(manufacturer)} ${squash(model)}`;
+    if (!found && !hookIds.has(key)) {
+      hookIds.set(key, create('customHook', {manufacturer, model}));
+      plan.warnings.push({
+        line,
+        reason: `${hookName({manufacturer, model})} is not in the chart, so it was added as your own hook`,
+      });
+    }
+    hookIds.set(cells, found ? found.id : hookIds.get(key));
+    return hookIds.get(cells);
+  }
+
+  plan.addRow = ({line, cells}) => {
+    const {values, problem, warnings} = readRow(cells);
+    if (problem) return plan.skipped.push({line, reason: problem});
+    const {category, name, brand, colour, size, quantity, unit, notes} = values;
+    const locationId = placeIdFor(values.location);
+    const hookId = hookIdFor(values, line);
+    const fields = {category, name, brand, colour, size, quantity, unit, notes, locationId, hookId};
+
+    const twin = standing.size > 0 && standing.get(`${locationId}\n${twinKey(fields)}`);
+    if (twin) {
+      const reason = `Already in ${placeOf(locationId).name}: you have ${formatQuantity(twin.quantity, twin.unit)}, the file has ${formatQuantity(quantity, unit)}`;
+      return plan.skipped.push({line, reason, duplicate: true});
+    }
+    for (const reason of warnings) plan.warnings.push({line, reason});
+    plan.edits.push({type: 'material', fields});
+    plan.lines.push(line);
+  };
+  return plan;
+}

@@ -1,0 +1,33 @@
+import {GAPES} from '../records/choices.js';
+import {RATINGS} from './score.js';
+import {formatSize, sizeKey} from './sizes.js';
+import {TRAIT_WORDS} from './traits.js';
+
+const guessed = (trait, hooks) => hooks.some(hook => hook.estimated.includes(trait));
+
+/** How `other` differs from `source`: "1X longer, heavier wire, straight eye". '' if it doesn't. */
+export function describeDifference(source, other, size) {
+  if (!source.rated || !other.rated) return '';
+  const shank = other.shankX - source.shankX;
+  const wire = other.wireX - source.wireX;
+  const gape = GAPES.indexOf(other.gapeClass) - GAPES.indexOf(source.gapeClass);
+  const about = trait => (guessed(trait, [source, other]) ? 'about ' : '');
+  const changed = trait => other[trait] !== source[trait] && TRAIT_WORDS[trait](other[trait]);
+  const wireAmount = Math.abs(wire) > 1 ? `${about('wireX')}${Math.abs(wire)}X ` : '';
+  const unlisted = size && other.sizes.length > 0 && !other.sizes.includes(sizeKey(size));
+  return [
+    changed('shape'),
+    shank && `${about('shankX')}${Math.abs(shank)}X ${shank > 0 ? 'longer' : 'shorter'}`,
+    wire && `${wireAmount}${wire > 0 ? 'heavier' : 'finer'} wire`,
+    gape && `${gape > 0 ? 'wider' : 'narrower'} gape`,
+    changed('eye'),
+    changed('type') && `${changed('type')} hook`,
+    changed('barbless'),
+    unlisted && `not listed in ${formatSize(size)}`,
+  ]
+    .filter(Boolean)
+    .join(', ');
+}
+
+export const restsOnEstimate = (source, other) =>
+  source.id !== other.id && RATINGS.some(trait => guessed(trait, [source, other]));

@@ -1,0 +1,15 @@
+export const hookName = ({manufacturer, model}) =>
+  manufacturer ? `${manufacturer} ${model}` : model;
+
+/** A hook is the same hook whatever became of its record, so an unknown id still gets a name. */
+export const nameOfHookId = (catalogue, id) =>
+  catalogue.byId.has(id) ? hookName(catalogue.byId.get(id)) : 'Hook not synced yet';
+
+/** What the Material Editor starts from when a hook is bought or found on the bench. */
+export const hookMaterialDraft = (hook, size) => ({
+  category: 'hook',
+  hookId: hook.id,
+  name: hookName(hook),
+  brand: hook.manufacturer,
+  size,
+});

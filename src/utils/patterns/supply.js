@@ -1,0 +1,63 @@
+import {sizeKey} from '../hooks/sizes.js';
+import {foldCase, twinKey} from '../materials/twins.js';
+import {perRecord} from '../records/perRecord.js';
+import {wordsTest} from '../words/compareWords.js';
+import {readTerms} from '../words/readWords.js';
+
+const NONE = [];
+
+const traitsKey = perRecord(
+  ({category, colour, size}) =>
+    `${category}\n${foldCase(colour)}\n${category === 'hook' ? sizeKey(size) : foldCase(size)}`,
+);
+const hookKey = (hookId, size) => `${hookId}\n${sizeKey(size)}`;
+const nameTerms = perRecord(({brand, name, category}) =>
+  readTerms(`${brand ?? ''} ; ${name} ; ${category}`),
+);
+
+function groupBy(materials, keyOf) {
+  const groups = new Map();
+  for (const material of materials) {
+    const key = keyOf(material);
+    const group = groups.get(key);
+    if (group) group.push(material);
+    else groups.set(key, [material]);
+  }
+  return groups;
+}
+
+/** `need => the materials in stock, anywhere, that meet it`, those whose name fits first. */
+export function createSupply(materials) {
+  const inStock = materials.filter(material => material.quantity > 0);
+  const byTraits = groupBy(inStock, traitsKey);
+  const byHook = groupBy(
+    inStock.filter(material => material.hookId),
+    material => hookKey(material.hookId, material.size),
+  );
+  const byText = new Map();
+
+  function meetingText(need) {
+    // With neither colour nor size there is nothing to compare, so the name must fit.
+    const isBare = !foldCase(need.colour) && !foldCase(need.size);
+    const alike = isBare
+      ? inStock.filter(material => material.category === need.category)
+      : (byTraits.get(traitsKey(need)) ?? NONE);
+    if (!isBare && alike.length < 2) return alike;
+    const fits = wordsTest(need.description ?? '');
+    const fitting = alike.filter(material => fits(nameTerms(material)));
+    return isBare ? fitting : [...new Set([...fitting, ...alike])];
+  }
+
+  return need => {
+    if (need.kind === 'hook') return byHook.get(hookKey(need.hookId, need.hookSize)) ?? NONE;
+    if (need.kind === 'material') {
+      const key = twinKey(need.material);
+      return (byTraits.get(traitsKey(need.material)) ?? NONE).filter(
+        material => twinKey(material) === key,
+      );
+    }
+    const key = `${traitsKey(need)}\n${need.description}`;
+    if (!byText.has(key)) byText.set(key, meetingText(need));
+    return byText.get(key);
+  };
+}

@@ -1,0 +1,71 @@
+// Whether a material is the thing asked for, or only like it.
+
+// These never make another colour: "dun" is Medium Dun, and a maker's shade number is no word.
+const changesColour = word =>
+  word.role !== 'filler' && word.role !== 'number' && word.term !== 'medium';
+
+/**
+ * `entry => whether its colour is the one asked for, whole`. Olive is not Olive Dun. A shade such
+ * as mahogany does mean Mahogany Brown, but not Dark Mahogany.
+ */
+export function colourTest({asked}) {
+  const named = asked.filter(word => word.part === 'colour' && word.role !== 'modifier');
+  if (!named.length) return () => true;
+  const isAsked = term => asked.some(word => word.terms.includes(term));
+  const namesHue = named.some(word => word.role === 'hue');
+  const isWhole = (run, nameTerms) =>
+    !run.some(({term}) => named.some(word => word.terms.includes(term))) ||
+    run.every(
+      word =>
+        isAsked(word.term) ||
+        !changesColour(word) ||
+        (!namesHue && word.role !== 'modifier') ||
+        (!word.role?.match(/hue|shade|modifier/) && nameTerms.includes(word.term)) ||
+        (word.term === 'natural' && run.length > 1),
+    );
+  return ({colour, product: {name}, hook}) =>
+    Boolean(hook) ||
+    (colour.words.length
+      ? isWhole(colour.words, name.terms)
+      : name.colours.every(run => isWhole(run, [])));
+}
+
+/** A packet may give a thread's size twice, "50D 12/0": the one that the material lacks is spare. */
+export function spareSizeTest({asked}) {
+  const [denier, aught] = ['denier', 'aught'].map(unit => asked.find(word => word.unit === unit));
+  if (!denier || !aught) return null;
+  return (entry, mask) => {
+    const stated = [...entry.size.words, ...entry.product.name.words].filter(
+      word => word.role === 'number',
+    );
+    if (stated.length !== 1) return 0;
+    return mask & aught.bit ? denier.bit : mask & denier.bit ? aught.bit : 0;
+  };
+}
+
+/**
+ * `mask => whether an item with those words is the same kind of thing`: true, false, or 'if named'
+ * where that rests on the query holding the item's whole name.
+ */
+export function kindTest({asked, bitsOf, model}) {
+  const kinds = bitsOf(word => word.part === 'kind');
+  const sources = bitsOf(word => word.role === 'source');
+  const makers = bitsOf(word => word.part === 'maker');
+  const telling = bitsOf(word => word.unit === 'aught' || word.unit === 'denier');
+  const forms = asked.filter(word => word.role === 'form' && !word.optional);
+  // In "bead tweezers" and "dubbing wax" the last such word says what the thing is.
+  const form = forms.length ? forms[forms.length - 1].bit : 0;
+
+  return mask => {
+    if (model) return (mask & model.bit) !== 0;
+    if (!kinds) return makers ? (mask & makers) !== 0 : (mask & telling) !== 0;
+    if ((mask & kinds) === kinds) return true;
+    if ((mask & sources) !== sources || !(mask & kinds)) return false;
+    if (mask & form || (sources && !form)) return true;
+    return form ? false : 'if named';
+  };
+}
+
+export const isNamedWhole = ({asked}, {product: {name}}) =>
+  name.kinds.length > 0 &&
+  name.kinds.every(({term}) => asked.some(word => word.terms.includes(term)));

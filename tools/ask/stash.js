@@ -1,0 +1,22 @@
+import {readFileSync} from 'node:fs';
+import {createInterface} from 'node:readline';
+import {selectStashIndex} from '../../src/store/stash/selectors.js';
+import {checkStash} from '../../src/utils/stash/check.js';
+import {loadBench} from '../loadBench.js';
+
+/** `query => {verdict, rows}` against the stash in `file`. */
+export async function openStash(file) {
+  const {store, rowOf} = await loadBench(readFileSync(file));
+  return query => {
+    const {verdict, items, error} = checkStash(selectStashIndex(store.getState()), query);
+    const rows = items.flatMap(item => item.materials.map(({id}) => rowOf.get(id)));
+    return {verdict: verdict ?? 'none', rows, error};
+  };
+}
+
+export async function run(file) {
+  const ask = await openStash(file);
+  for await (const query of createInterface({input: process.stdin})) {
+    console.log(JSON.stringify(ask(query)));
+  }
+}

@@ -1,0 +1,20 @@
+import {readFileSync} from 'node:fs';
+import {openStash} from './ask/stash.js';
+
+/** Right is the labelled verdict, with one of the labelled rows among the first three shown. */
+export async function shopFigures(stashFile, queriesFile) {
+  const ask = await openStash(stashFile);
+  const queries = JSON.parse(readFileSync(queriesFile, 'utf8'));
+  const wrong = queries
+    .map(label => ({...label, got: ask(label.query)}))
+    .filter(
+      ({verdict, rows, got}) =>
+        got.verdict !== verdict ||
+        (rows.length > 0 && !got.rows.slice(0, 3).some(row => rows.includes(row))),
+    );
+  return {
+    total: queries.length,
+    wrong,
+    falseHaves: wrong.filter(({verdict, got}) => got.verdict === 'have' && verdict !== 'have'),
+  };
+}
