@@ -1,12 +1,16 @@
 import {nanoid} from '@reduxjs/toolkit';
+import sockets from 'react-native-tcp-socket';
 import {createLocalBilling} from './billing/localBilling.js';
-import {createCloudServices} from './cloud/services.js';
+import {createCloudClient} from './cloud/client.js';
 import {createCrashReports} from './device/crashReports.js';
 import {csvFiles} from './device/csvFiles.js';
+import {discovery} from './device/discovery.js';
 import {watchForeground} from './device/foreground.js';
+import {keychain} from './device/keychain.js';
+import {network} from './device/network.js';
 import {photos} from './device/photos.js';
 import {createStorage} from './device/storage.js';
-import {createPeerServices} from './peer/services.js';
+import {createPairing} from './peer/pairing.js';
 
 /** The outside world, as thunks see it. */
 export function createApi(settings) {
@@ -21,7 +25,11 @@ export function createApi(settings) {
     csvFiles,
     billing: createLocalBilling({storage, now, ...settings.billing}),
     crashReports: createCrashReports(settings),
-    ...createCloudServices(settings),
-    ...createPeerServices(settings),
+    keychain,
+    network,
+    cloud: createCloudClient(),
+    serverUrl: settings.serverUrl,
+    allowPlainHttp: settings.allowPlainHttp,
+    peer: createPairing({sockets, discovery, network, now, listenHost: settings.peerListenHost}),
   };
 }

@@ -17,8 +17,10 @@ export const recordsWritten = createAction('records/written');
 export const recordsArrived = createAction('records/arrived');
 /** `{changes}`: the versions that the server has stored or beaten. */
 export const recordsAcknowledged = createAction('records/acknowledged');
-/** The server no longer holds what it acknowledged, or another account takes the records. */
+/** `{epoch}`: the server no longer holds what it acknowledged, or another account takes the records. */
 export const recordsRequeued = createAction('records/requeued');
+/** `{records}`: another account's bench, or without it a fresh one, takes this one's place. */
+export const benchSwapped = createAction('records/swapped');
 
 const initialState = {
   tables: perType(type => (type === 'location' ? {[HOME.id]: HOME} : {})),
@@ -72,6 +74,8 @@ export function recordsReducer(state = initialState, {type, payload}) {
       return acknowledged(state, payload.changes);
     case recordsRequeued.type:
       return {...state, pending: perType(recordType => allPending(state.numbers[recordType]))};
+    case benchSwapped.type:
+      return payload.records ?? initialState;
     default:
       return state;
   }

@@ -16,3 +16,11 @@ export const selectLive = perType(type =>
 export const selectPendingCount = createSelector([state => state.records.pending], pending =>
   RECORD_TYPES.reduce((count, type) => count + Object.keys(pending[type]).length, 0),
 );
+
+/** The records that this device stored after its counter stood at `number`, in that order. */
+export const changesAfter = ({tables, numbers}, number) =>
+  RECORD_TYPES.flatMap(type =>
+    Object.keys(numbers[type])
+      .filter(id => numbers[type][id] > number)
+      .map(id => ({type, record: tables[type][id]})),
+  ).sort((a, b) => numbers[a.type][a.record.id] - numbers[b.type][b.record.id]);

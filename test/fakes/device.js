@@ -1,0 +1,22 @@
+import {sha256} from '../../server/secrets.js';
+
+export function fakePhotos() {
+  const files = new Map();
+  return {
+    keys: async () => [...files.keys()],
+    read: async key => files.get(key),
+    async write(key, bytes) {
+      if (sha256(bytes) !== key) throw new Error('The photo was damaged on its way.');
+      files.set(key, bytes);
+    },
+  };
+}
+
+export function fakeKeychain() {
+  let entry = null;
+  return {
+    save: async (userId, token) => void (entry = {userId, token}),
+    read: async userId => (entry?.userId === userId ? entry.token : null),
+    clear: async () => void (entry = null),
+  };
+}
