@@ -20,6 +20,23 @@ const zones = [
   {target: 'src', from: ['preview', 'server', 'tools', 'test', 'e2e']},
 ];
 
+// Node and browsers have these, so no test would notice them.
+const NOT_IN_HERMES = {
+  globals: ['structuredClone', 'Buffer', 'crypto', 'document', 'localStorage', 'Intl', 'Iterator'],
+  properties: [
+    'toSorted',
+    'groupBy',
+    'fromAsync',
+    'withResolvers',
+    'toWellFormed',
+    'isWellFormed',
+    'union',
+    'intersection',
+    'symmetricDifference',
+    'isSubsetOf',
+  ],
+};
+
 const TESTS = ['**/*.test.js', 'test/**'];
 
 export default [
@@ -53,12 +70,24 @@ export default [
   },
   {
     files: ['src/**', 'App.js', 'index.js', 'buildSettings.js'],
-    languageOptions: {globals: globals['react-native']},
+    // index.js installs TextDecoder.
+    languageOptions: {globals: {...globals['react-native'], TextDecoder: 'readonly'}},
   },
   {files: ['preview/**', 'e2e/**', 'tools/bench/**'], languageOptions: {globals: globals.browser}},
   {
     files: ['*.config.*', 'server/**', 'tools/**', 'preview/**', 'e2e/**', ...TESTS],
     languageOptions: {globals: globals.node},
+  },
+  {
+    files: ['src/**', 'App.js', 'index.js'],
+    ignores: TESTS,
+    rules: {
+      'no-restricted-globals': ['error', ...NOT_IN_HERMES.globals],
+      'no-restricted-properties': [
+        'error',
+        ...NOT_IN_HERMES.properties.map(property => ({property, message: 'Hermes lacks it.'})),
+      ],
+    },
   },
   {files: TESTS, languageOptions: {globals: globals.jest}},
 ];

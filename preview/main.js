@@ -1,13 +1,20 @@
+#!/usr/bin/env node
+// Serves the preview that prebuild.js built, with the sync server, on loopback.
 import {fileURLToPath} from 'node:url';
-import {buildPreview} from './build.js';
+import {readSettings} from '../server/settings.js';
 import {servePreview} from './serve.js';
 
-const inOut = path => fileURLToPath(new URL(`../out/${path}`, import.meta.url));
+const {dataDir, port} = readSettings();
 
-await buildPreview(inOut('preview'));
-const {address} = await servePreview({
-  builtDir: inOut('preview'),
-  dataDir: inOut('preview-data'),
-  port: Number(process.env.PORT ?? 5173),
-});
-console.log(`Fresh install:  ${address}/\nSample bench:   ${address}/?bench=sample`);
+try {
+  const builtDir = fileURLToPath(new URL('../out/preview', import.meta.url));
+  const {address} = await servePreview({builtDir, dataDir, port});
+  console.log(
+    `Fresh install:  ${address}/\nSample bench:   ${address}/?bench=sample\nServer data:    ${dataDir}`,
+  );
+} catch (error) {
+  console.error(
+    error.code === 'EADDRINUSE' ? `Port ${port} is in use. Set PORT to another.` : error.message,
+  );
+  process.exit(1);
+}

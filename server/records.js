@@ -46,12 +46,10 @@ export function pushChanges(db, accountId, changes, {accountRecordBytes}) {
         .insertInto('records')
         .values([...rows.values()])
         .onConflict(conflict =>
-          conflict
-            .columns(['account_id', 'key'])
-            .doUpdateSet(({ref}) => ({
-              stamp: ref('excluded.stamp'),
-              change: ref('excluded.change'),
-            })),
+          conflict.columns(['account_id', 'key']).doUpdateSet(({ref}) => ({
+            stamp: ref('excluded.stamp'),
+            change: ref('excluded.change'),
+          })),
         )
         .execute();
       await transaction

@@ -16,7 +16,8 @@ import {syncEnded, syncStarted} from './syncStatusSlice.js';
 // after the user has left the account.
 
 async function pull({dispatch, getState, api, session}) {
-  let {cursor, epoch} = getState().sync.progress;
+  const {epoch} = getState().sync.progress;
+  let {cursor} = getState().sync.progress;
   let newEpoch;
   const commit = (changes, mark) =>
     dispatch(recordsArrived({changes, source: 'cloud', cursor: mark}));

@@ -1,3 +1,3 @@
 <resources>
-    <string name="app_name">FlyTyingTracker</string>
+    <string name="app_name">Fly Tying</string>
 </resources>
