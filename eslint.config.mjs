@@ -25,7 +25,7 @@ const NOT_IN_HERMES = {
   globals: ['structuredClone', 'Buffer', 'crypto', 'document', 'localStorage', 'Intl', 'Iterator'],
   properties: [
     'toSorted',
-    'groupBy',
+    ,
     'fromAsync',
     'withResolvers',
     'toWellFormed',
@@ -85,6 +85,7 @@ export default [
       'no-restricted-globals': ['error', ...NOT_IN_HERMES.globals],
       'no-restricted-properties': [
         'error',
+        ...['Object', 'Map'].map(object => ({object, property: 'groupBy'})),
         ...NOT_IN_HERMES.properties.map(property => ({property, message: 'Hermes lacks it.'})),
       ],
     },

@@ -5,6 +5,7 @@ const ES_MODULES = [
   '@reduxjs',
   '@noble',
   '@exodus',
+  'cookie',
   'ensure-string',
   'isutf8',
   'immer',

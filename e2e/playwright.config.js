@@ -8,8 +8,8 @@ export default defineConfig({
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
   workers: 2,
-  timeout: 120_000,
-  expect: {timeout: 15_000},
+  timeout: 90_000,
+  expect: {timeout: 10_000},
   reporter: 'list',
-  use: {launchOptions: launchOptions(), viewport: SIZES.phone, actionTimeout: 20_000},
+  use: {launchOptions: launchOptions(), viewport: SIZES.phone, actionTimeout: 12_000},
 });

@@ -1,17 +1,17 @@
 import {mkdirSync} from 'node:fs';
 import {join} from 'node:path';
+import Database from 'better-sqlite3';
 import {Kysely, PostgresDialect, SqliteDialect} from 'kysely';
+import pg from 'pg';
 import {migrate} from './migrations.js';
 
-async function postgres(connectionString) {
-  const {default: pg} = await import('pg');
+function postgres(connectionString) {
   const pool = new pg.Pool({connectionString});
   pool.on('error', () => {}); // An idle connection dropped; the next query opens another.
   return new PostgresDialect({pool});
 }
 
-async function sqlite(dataDir) {
-  const {default: Database} = await import('better-sqlite3');
+function sqlite(dataDir) {
   if (dataDir) mkdirSync(dataDir, {recursive: true, mode: 0o700});
   const database = new Database(dataDir ? join(dataDir, 'server.sqlite') : ':memory:');
   database.pragma('journal_mode = WAL');
@@ -22,7 +22,7 @@ async function sqlite(dataDir) {
 
 /** PostgreSQL at `databaseUrl`, else SQLite in `dataDir`, else SQLite in memory; fully migrated. */
 export async function openDatabase({databaseUrl, dataDir}) {
-  const db = new Kysely({dialect: await (databaseUrl ? postgres(databaseUrl) : sqlite(dataDir))});
+  const db = new Kysely({dialect: databaseUrl ? postgres(databaseUrl) : sqlite(dataDir)});
   await migrate(db).catch(async error => {
     await db.destroy();
     throw error;

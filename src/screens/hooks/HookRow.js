@@ -38,7 +38,7 @@ export function HookRow({hook, holdings, line, note, children, ...rowProps}) {
   return (
     <Row
       testID="hook"
-      leading={largeText ? null : <HookDrawing hook={hook} width={76} />}
+      leading={largeText ? null : <HookDrawing hook={hook} width={72} />}
       {...rowProps}>
       <View style={styles.heading}>
         <Text bold style={styles.name}>

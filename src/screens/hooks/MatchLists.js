@@ -8,6 +8,7 @@ import {SectionLabel} from '../../common/display/SectionLabel.js';
 import {Text} from '../../common/display/Text.js';
 import {Block} from '../../common/layout/Block.js';
 import {sizeShift} from '../../utils/hooks/answerText.js';
+import {groupBy} from '../../utils/records/groupBy.js';
 import {MatchRow} from './MatchRow.js';
 
 // The three lists of Hook Match. `row(hook)` gives the props that their rows share.
@@ -25,9 +26,7 @@ const siteOf = address => address.split('/')[2].replace(/^www\./, '');
 
 export function OwnedList({graded, size, row}) {
   const [showAll, setShowAll] = useState(false);
-  const byHook = new Map();
-  for (const entry of graded) byHook.set(entry.hook, [...(byHook.get(entry.hook) ?? []), entry]);
-  const groups = [...byHook.values()];
+  const groups = [...groupBy(graded, entry => entry.hook).values()];
   if (!groups.length) return null;
   return (
     <View testID="on-your-bench">

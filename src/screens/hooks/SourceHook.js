@@ -9,7 +9,7 @@ import {HookMarks} from './HookRow.js';
 export function SourceHook({hook, holdings}) {
   return (
     <View style={styles.source}>
-      <HookDrawing hook={hook} width={140} />
+      <HookDrawing hook={hook} width={124} />
       <View style={styles.words}>
         {hook.use ? <Text bold>{capitalised(hook.use)}</Text> : null}
         <Text variant="detail" tone="muted">

@@ -9,7 +9,7 @@ import {Sheet} from '../../common/layout/Sheet.js';
 import {likelyCategory, readLineForm, ROLES} from '../../utils/patterns/lineForm.js';
 import {LineNeedFields} from './LineNeedFields.js';
 
-const KINDS = {text: 'Describe it', material: 'From my bench', hook: 'Chart hook'};
+const KINDS = {text: 'Describe', material: 'My bench', hook: 'Chart hook'};
 
 /** Edits one recipe line, which asks for `initialNeed`. `onDone` gets the line's new fields. */
 export function LineSheet({line, initialNeed, onDone, onRemove, onClose}) {

@@ -13,6 +13,7 @@ import {formatStock} from '../../utils/materials/quantity.js';
 import {twinGroups} from '../../utils/materials/twins.js';
 import {needLabel} from '../../utils/patterns/lines.js';
 import {checkLine} from '../../utils/patterns/readiness.js';
+import {nameFits} from '../../utils/patterns/supply.js';
 import {capitalised} from '../../utils/text/phrases.js';
 import {OwnedAnswer} from '../hooks/OwnedAnswer.js';
 import {LinkSuggestions} from './LinkSuggestions.js';
@@ -38,7 +39,8 @@ export function RecipeRow({line, placeId}) {
   const {need, state} = check;
   const elsewhere = state === 'missing' && bench.supply(need);
   const needsHook = state !== 'have' && need.hookId;
-  const canLink = need.kind === 'text' && elsewhere?.length === 0;
+  // Colour and size alone can meet a line with the wrong thing: brown marabou for brown biots.
+  const canLink = need.kind === 'text' && !bench.supply(need).some(each => nameFits(need, each));
 
   return (
     <Row

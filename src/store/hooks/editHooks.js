@@ -1,19 +1,8 @@
+import {CORRECTABLE} from '../../utils/hooks/catalogue.js';
 import {findHook} from '../../utils/hooks/lookup.js';
 import {hookName} from '../../utils/hooks/names.js';
 import {writeRecord} from '../records/writeRecords.js';
 import {chart, selectCatalogue} from './catalogue.js';
-
-const CORRECTABLE = [
-  'type',
-  'shankX',
-  'wireX',
-  'gapeClass',
-  'eye',
-  'shape',
-  'barbless',
-  'finish',
-  'discontinued',
-];
 
 export const saveOwnHook = fields => (dispatch, getState) => {
   const same =

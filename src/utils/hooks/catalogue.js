@@ -6,7 +6,7 @@ import {RATINGS} from './score.js';
  * `own` or `corrected`.
  */
 
-const CORRECTABLE = [...RATINGS, 'barbless', 'finish', 'discontinued'];
+export const CORRECTABLE = [...RATINGS, 'barbless', 'finish', 'discontinued'];
 const BLANK = {manufacturer: '', use: '', finish: '', barbless: false, discontinued: false};
 const NO_LISTS = {aliases: [], sizes: [], estimated: [], confirmed: [], sources: [], swaps: []};
 

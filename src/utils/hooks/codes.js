@@ -1,4 +1,5 @@
 import {perRecord} from '../records/perRecord.js';
+import {remembered} from '../records/remembered.js';
 import {readTerms, wordsOfTokens} from '../words/readWords.js';
 import {splitTokens} from '../words/tokens.js';
 import {isHookSize} from './sizes.js';
@@ -13,13 +14,8 @@ export const squash = text =>
     .join('')
     .replace(/[#"]/g, '');
 
-const makers = new Map();
-
 /** A maker's name in one spelling: "TMC" and "Tiemco" give the same. */
-export function makerKey(manufacturer) {
-  if (!makers.has(manufacturer)) makers.set(manufacturer, readTerms(manufacturer)[0] ?? '');
-  return makers.get(manufacturer);
-}
+export const makerKey = remembered(manufacturer => readTerms(manufacturer)[0] ?? '');
 
 const hasDigit = text => /\d/.test(text);
 
@@ -86,5 +82,3 @@ export function markCodes(tokens, catalogue, words = wordsOfTokens(tokens)) {
   }
   return marked;
 }
-
-export const beginsCode = (catalogue, text) => indexOf(catalogue).starts.has(text);

@@ -1,9 +1,9 @@
 // A hook's side profile as SVG paths, all to one scale: the bend is on the left, at a fixed place.
 
-export const CANVAS = {width: 150, height: 84};
+export const CANVAS = {width: 124, height: 72};
 
-const BEND_X = 10;
-const SHANK_Y = 30;
+const BEND_X = 5;
+const SHANK_Y = 26;
 const GAPE = {narrow: 21, standard: 25, wide: 30};
 const EYE_ANGLE = {straight: 0, down: 38, up: -38, jig: -75, other: 0};
 const EYE_LENGTH = 7;
@@ -83,7 +83,10 @@ export function hookProfile(hook) {
   const {shape, shankX, wireX, gapeClass, eye} = hook;
   const gape = GAPE[gapeClass];
   const isIron = shape === 'salmon' || shape === 'double';
-  const length = Math.min(128, Math.max(32, 60 + shankX * 7 + (isIron ? 12 : 0)));
+  const length = Math.min(
+    109,
+    Math.max(36, 62 + shankX * (shankX > 0 ? 5.2 : 7) + (isIron ? 12 : 0)),
+  );
   const frame = {
     x: BEND_X + gape * 0.42,
     y: SHANK_Y + (shape === 'treble' ? 10 : 6),
@@ -91,7 +94,7 @@ export function hookProfile(hook) {
     gape,
   };
   const shank = shankOf(shape, frame);
-  const width = Math.min(4.4, Math.max(1.2, 2.3 + wireX * 0.35));
+  const width = Math.min(4.6, Math.max(1.5, 2.7 + wireX * 0.35));
 
   const bends = [bendOf(hook, frame)];
   if (shape === 'treble')

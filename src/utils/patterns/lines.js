@@ -1,16 +1,10 @@
 import {sizedName} from '../hooks/answerText.js';
 import {nameOfHookId} from '../hooks/names.js';
 import {materialLabel} from '../materials/describe.js';
+import {groupBy} from '../records/groupBy.js';
 
 /** Each pattern's live lines, by the pattern's id, in no order. */
-export function linesByPattern(lines) {
-  const byPattern = new Map();
-  for (const line of lines) {
-    if (byPattern.has(line.patternId)) byPattern.get(line.patternId).push(line);
-    else byPattern.set(line.patternId, [line]);
-  }
-  return byPattern;
-}
+export const linesByPattern = lines => groupBy(lines, line => line.patternId);
 
 /** In the order of the last drag; lines that it does not list go last, by position and id. */
 export function inRecipeOrder({lineOrder}, lines = []) {

@@ -1,13 +1,22 @@
 import {matchScore, isSubstitute} from '../hooks/score.js';
 import {sizeKey} from '../hooks/sizes.js';
+import {groupBy} from '../records/groupBy.js';
 import {perRecord} from '../records/perRecord.js';
 import {needOf} from './lines.js';
 
 // `bench` is `{supply, materialsById, catalogue, owned, places, placeOf}`; no `placeId` is all places.
 
-const substitutesOf = perRecord(({hooks}) =>
-  perRecord(wanted => hooks.filter(hook => hook !== wanted && isSubstitute(wanted, hook))),
-);
+// A difference in any of these costs more than a substitute may, so only hooks that share them count.
+const kindOf = ({type, eye, gapeClass}) => `${type} ${eye} ${gapeClass}`;
+
+const substitutesOf = perRecord(({hooks}) => {
+  const byKind = groupBy(hooks, kindOf);
+  return perRecord(wanted =>
+    (byKind.get(kindOf(wanted)) ?? []).filter(
+      hook => hook !== wanted && isSubstitute(wanted, hook),
+    ),
+  );
+});
 
 function findSubstitute({catalogue, owned}, {hookId, hookSize}, inScope) {
   const wanted = catalogue.byId.get(hookId);

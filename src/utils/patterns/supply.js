@@ -1,6 +1,8 @@
 import {sizeKey} from '../hooks/sizes.js';
 import {foldCase, twinKey} from '../materials/twins.js';
+import {groupBy} from '../records/groupBy.js';
 import {perRecord} from '../records/perRecord.js';
+import {remembered} from '../records/remembered.js';
 import {wordsTest} from '../words/compareWords.js';
 import {readTerms} from '../words/readWords.js';
 
@@ -11,20 +13,15 @@ const traitsKey = perRecord(
     `${category}\n${foldCase(colour)}\n${category === 'hook' ? sizeKey(size) : foldCase(size)}`,
 );
 const hookKey = (hookId, size) => `${hookId}\n${sizeKey(size)}`;
+const testOf = remembered(wordsTest);
+const termsOfName = remembered(readTerms);
 const nameTerms = perRecord(({brand, name, category}) =>
-  readTerms(`${brand ?? ''} ; ${name} ; ${category}`),
+  termsOfName(`${brand ?? ''} ; ${name} ; ${category}`),
 );
 
-function groupBy(materials, keyOf) {
-  const groups = new Map();
-  for (const material of materials) {
-    const key = keyOf(material);
-    const group = groups.get(key);
-    if (group) group.push(material);
-    else groups.set(key, [material]);
-  }
-  return groups;
-}
+/** Whether a material's name fits a free-text line's description. */
+export const nameFits = ({description = ''}, material) =>
+  wordsTest(description)(nameTerms(material));
 
 /** `need => the materials in stock, anywhere, that meet it`, those whose name fits first. */
 export function createSupply(materials) {
@@ -35,15 +32,16 @@ export function createSupply(materials) {
     material => hookKey(material.hookId, material.size),
   );
   const byText = new Map();
+  const byCategory = groupBy(inStock, material => material.category);
 
   function meetingText(need) {
     // With neither colour nor size there is nothing to compare, so the name must fit.
     const isBare = !foldCase(need.colour) && !foldCase(need.size);
     const alike = isBare
-      ? inStock.filter(material => material.category === need.category)
+      ? (byCategory.get(need.category) ?? NONE)
       : (byTraits.get(traitsKey(need)) ?? NONE);
     if (!isBare && alike.length < 2) return alike;
-    const fits = wordsTest(need.description ?? '');
+    const fits = testOf(need.description ?? '');
     const fitting = alike.filter(material => fits(nameTerms(material)));
     return isBare ? fitting : [...new Set([...fitting, ...alike])];
   }

@@ -1,5 +1,6 @@
 import {codesOf, squash} from '../hooks/codes.js';
 import {termsOfHook} from '../hooks/hookTerms.js';
+import {remembered} from '../records/remembered.js';
 import {readTerms, readWords} from '../words/readWords.js';
 import {IMPLIED} from '../words/vocabulary/spellings.js';
 
@@ -67,13 +68,6 @@ function sizeTerms({words}, category) {
 }
 
 export function createEntryReader() {
-  const remembered = read => {
-    const known = new Map();
-    return (key, ...args) => {
-      if (!known.has(key)) known.set(key, read(key, ...args));
-      return known.get(key);
-    };
-  };
   const field = remembered(readField);
   const sizes = remembered((_, size, category) => sizeTerms(size, category));
   const productOf = remembered((_, {category, name, brand = ''}, hook) => {

@@ -1,5 +1,6 @@
 import {sortMaterials} from '../materials/listOrder.js';
 import {foldCase} from '../materials/twins.js';
+import {groupBy} from '../records/groupBy.js';
 import {readQuestion} from './question.js';
 import {rankItems} from './rank.js';
 
@@ -9,12 +10,10 @@ const MOST_PRODUCTS = 4;
 /** For a broad query, the colours and sizes owned of its first few products; `whole` if that is all. */
 export function rackOf(index, query) {
   const {same} = rankItems(index, readQuestion(index, query), {limit: MOST_VARIANTS});
-  const products = new Map();
-  for (const {slot} of same.rows) {
-    const [material] = index.items[slot].materials;
-    const key = foldCase(`${material.name}\n${material.brand}`);
-    products.set(key, [...(products.get(key) ?? []), material]);
-  }
+  const products = groupBy(
+    same.rows.map(({slot}) => index.items[slot].materials[0]),
+    ({name, brand}) => foldCase(`${name}\n${brand}`),
+  );
   return {
     whole: same.count <= MOST_VARIANTS && products.size <= MOST_PRODUCTS,
     products: [...products].slice(0, MOST_PRODUCTS).map(([key, materials]) => ({

@@ -8,7 +8,7 @@ import {ItemName, ItemPhoto, ItemStock} from './ItemSummary.js';
 const LOOKS = {
   have: {status: 'have', title: 'You have this'},
   out: {status: 'missing', icon: 'basket-remove-outline', title: 'You’ve run out'},
-  similar: {status: 'substitute', title: 'Not this one'},
+  similar: {status: 'substitute', title: 'Something similar'},
   none: {status: 'missing', title: 'Not in your stash'},
   new: {status: 'neutral', icon: 'barcode', title: 'New barcode'},
   refused: {status: 'neutral', icon: 'help-circle-outline', title: 'Can’t check that'},

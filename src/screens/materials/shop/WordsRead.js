@@ -11,7 +11,7 @@ export function WordsRead({words}) {
     .filter(([, group]) => group.length);
   return (
     <Text testID="words-read" variant="detail" tone="muted">
-      {groups.map(([label, group]) => `${label}: ${group.map(asRead).join(' ')}`).join('  ·  ')}
+      {groups.map(([label, group]) => `${label}: ${group.map(asRead).join(' ')}`).join('\n')}
     </Text>
   );
 }
