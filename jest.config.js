@@ -2,6 +2,7 @@ const ES_MODULES = [
   '@react-native[^/]*',
   'react-native[^/]*',
   '@react-navigation',
+  '@sentry',
   '@reduxjs',
   '@noble',
   '@exodus',

@@ -17,7 +17,7 @@ import {SIZES} from './support/sizes.js';
 import {editMaterial, materialRow, pickFile, picture, showToCamera} from './support/steps.js';
 
 // Each page has a browser context, and so storage, of its own.
-const newTablet = browser => browser.newPage({viewport: SIZES.tablet});
+const newTablet = async browser => (await browser.newContext({viewport: SIZES.tablet})).newPage();
 
 async function logIn(page, email, action) {
   await openTab(page, 'Settings');

@@ -1,5 +1,13 @@
-import {readFileSync} from 'node:fs';
+import {readdirSync, readFileSync} from 'node:fs';
 import {openStash} from './ask/stash.js';
+
+/** Each stash with its model-labelled queries. */
+export const BENCHES = [
+  ['data/stash.csv', 'data/shop-queries.json'],
+  ...readdirSync('data/benches')
+    .filter(file => file.endsWith('.csv'))
+    .map(file => [`data/benches/${file}`, `data/benches/${file.replace('.csv', '.json')}`]),
+];
 
 /** Right is the labelled verdict, with one of the labelled rows among the first three shown. */
 export async function shopFigures(stashFile, queriesFile) {

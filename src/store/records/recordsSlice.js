@@ -1,5 +1,6 @@
 import {createAction} from '@reduxjs/toolkit';
 import {HOME} from '../../utils/places/places.js';
+import {groupBy} from '../../utils/records/groupBy.js';
 import {compareVersions, replaces} from '../../utils/records/merge.js';
 import {perType} from '../../utils/records/schema.js';
 
@@ -37,17 +38,20 @@ function copyOnWrite(parts) {
 }
 
 function merged(state, changes, {needsPush}) {
-  const tables = copyOnWrite(state.tables);
-  const pending = copyOnWrite(state.pending);
-  const numbers = copyOnWrite(state.numbers);
+  const [tables, pending, numbers] = [state.tables, state.pending, state.numbers].map(copyOnWrite);
   let {counter} = state;
-  for (const {type, record} of changes) {
-    if (!replaces(record, tables.next[type][record.id])) continue;
-    tables.edit(type)[record.id] = record;
-    numbers.edit(type)[record.id] = ++counter;
-    if (needsPush) pending.edit(type)[record.id] = true;
-    else if (pending.next[type][record.id]) delete pending.edit(type)[record.id];
-  }
+  groupBy(changes, change => change.type).forEach((group, type) => {
+    const winners = group.filter(({record}) => replaces(record, state.tables[type][record.id]));
+    if (!winners.length) return;
+    const [table, unsent, numbered] = [tables, pending, numbers].map(part => part.edit(type));
+    winners.forEach(({record}) => {
+      if (!replaces(record, table[record.id])) return; // A batch can hold two versions of it.
+      table[record.id] = record;
+      numbered[record.id] = ++counter;
+      if (needsPush) unsent[record.id] = true;
+      else if (unsent[record.id]) delete unsent[record.id];
+    });
+  });
   if (counter === state.counter) return state;
   return {tables: tables.next, pending: pending.next, numbers: numbers.next, counter};
 }

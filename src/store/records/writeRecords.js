@@ -22,7 +22,8 @@ export const writeRecords = edits => (dispatch, getState, api) => {
   const changes = [];
   const added = {};
 
-  for (const {type, fields} of edits) {
+  for (let index = 0; index < edits.length; index++) {
+    const {type, fields} = edits[index];
     const stored = fields.id ? tables[type][fields.id] : undefined;
     const record = tidyRecord(type, stored ? {...stored, ...fields} : fields);
     record.id ??= api.newId();
@@ -30,7 +31,7 @@ export const writeRecords = edits => (dispatch, getState, api) => {
     record.updatedAt = nextStamp(stored, now);
 
     const errors = fieldErrors(type, record);
-    if (errors) return {ok: false, reason: 'invalid', index: records.length, errors};
+    if (errors) return {ok: false, reason: 'invalid', index, errors};
     const unchanged = stored && sameContent(stored, record);
     records.push(unchanged ? stored : record);
     if (!unchanged) changes.push({type, record});

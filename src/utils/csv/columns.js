@@ -23,13 +23,16 @@ const headerKey = header =>
     .replace(/ies$/, 'y')
     .replace(/s$/, '');
 
+const NAMES = Object.fromEntries(
+  COLUMNS.map(column => [column, [column, ...HEADERS[column].split(' ')].map(headerKey)]),
+);
+
 /** For each column that a header names, that header's position. A column's own name comes first. */
 export function guessMapping(headers) {
   const keys = headers.map(headerKey);
   const mapping = {};
   for (const column of COLUMNS) {
-    const names = [column, ...HEADERS[column].split(' ')].map(headerKey);
-    const at = names.map(name => keys.indexOf(name)).find(found => found >= 0);
+    const at = NAMES[column].map(name => keys.indexOf(name)).find(found => found >= 0);
     if (at !== undefined) mapping[column] = at;
   }
   return mapping;

@@ -46,26 +46,30 @@ export function createImportPlan({headers, mapping, catalogue, places, placeOf, 
     return placeIdOfCell.get(name);
   }
 
+  function ownHookId(hook, line) {
+    const key = `${makerKey(hook.manufacturer)} ${squash(hook.model)}`;
+    if (!hookIds.has(key)) {
+      hookIds.set(key, create('customHook', hook));
+      plan.warnings.push({
+        line,
+        reason: `${hookName(hook)} is not in the chart, so it was added as your own hook`,
+      });
+    }
+    return hookIds.get(key);
+  }
+
   function hookIdFor({category, name, brand, hook_manufacturer: maker, hook_model: given}, line) {
     if (!given && category !== 'hook') return undefined;
-    const manufacturer = maker || brand;
+    // An exported own hook with no maker must find itself again, whatever the material's brand.
+    const manufacturer = maker || (given && findHook(catalogue, '', given)?.own ? '' : brand);
     const model = given || name;
     const cells = `${maker}\n${brand}\n${model}`;
     if (hookIds.has(cells)) return hookIds.get(cells);
 
     const found = given
-      ? (!maker && findHook(catalogue, '', given)?.own && findHook(catalogue, '', given)) ||
-        findHook(catalogue, manufacturer, given)
+      ? findHook(catalogue, manufacturer, given)
       : hookInName(catalogue, manufacturer, name);
-    const key = `${makerKey(manufacturer)} ${squash(model)}`;
-    if (!found && !hookIds.has(key)) {
-      hookIds.set(key, create('customHook', {manufacturer, model}));
-      plan.warnings.push({
-        line,
-        reason: `${hookName({manufacturer, model})} is not in the chart, so it was added as your own hook`,
-      });
-    }
-    hookIds.set(cells, found ? found.id : hookIds.get(key));
+    hookIds.set(cells, found?.id ?? ownHookId({manufacturer, model}, line));
     return hookIds.get(cells);
   }
 
@@ -82,7 +86,7 @@ export function createImportPlan({headers, mapping, catalogue, places, placeOf, 
       const reason = `Already in ${placeOf(locationId).name}: you have ${formatQuantity(twin.quantity, twin.unit)}, the file has ${formatQuantity(quantity, unit)}`;
       return plan.skipped.push({line, reason, duplicate: true});
     }
-    for (const reason of warnings) plan.warnings.push({line, reason});
+    if (warnings.length) plan.warnings.push(...warnings.map(reason => ({line, reason})));
     plan.edits.push({type: 'material', fields});
     plan.lines.push(line);
   };

@@ -1,6 +1,7 @@
 import {parseQuantity} from '../materials/quantity.js';
 import {CATEGORIES, UNITS} from '../records/choices.js';
 import {LIMITS} from '../records/limits.js';
+import {remembered} from '../records/remembered.js';
 import {singular} from '../words/tokens.js';
 import {unguarded} from './formulas.js';
 
@@ -24,7 +25,6 @@ const LENGTHS = {
   location: LIMITS.locationName,
   notes: LIMITS.notes,
 };
-const LENGTH_LIST = Object.entries(LENGTHS);
 
 const word = cell => singular(cell.toLowerCase().replace(/\.$/, ''));
 
@@ -34,56 +34,70 @@ function quantityProblem(cell, quantity) {
     return `The quantity "${cell}" could be read two ways. Write it without the comma`;
   }
   if (Number.isNaN(quantity)) return `The quantity "${cell.slice(0, 40)}" is not a number`;
-  if (quantity < 0) return 'The quantity is negative';
-  if (quantity > LIMITS.quantity) return `The quantity is above ${LIMITS.quantity}`;
+  return quantity < 0 ? 'The quantity is negative' : `The quantity is above ${LIMITS.quantity}`;
 }
 
-/** `cells => {values, warnings}`, or `{values, problem}` for a row that must be skipped. */
+const quoted = cell => `"${cell.slice(0, 40)}"`;
+
+function lengthProblem(values) {
+  const column = Object.keys(LENGTHS).find(each => values[each].length > LENGTHS[each]);
+  return column && `The ${column.replace('_', ' ')} is longer than ${LENGTHS[column]} characters`;
+}
+
+/** `cells => {values, warnings}`, or `{problem}` for a row that must be skipped. */
 export function createRowReader(headers, mapping) {
-  const mapped = Object.entries(mapping).filter(([, at]) => at !== null);
-  const hasQuantity = mapped.some(([column]) => column === 'quantity');
+  const hasQuantity = (mapping.quantity ?? null) !== null;
+  // A column of ten thousand cells holds a few dozen different ones.
+  const categoryOf = remembered(cell => CATEGORIES.find(category => category === word(cell)) ?? '');
+  const unitOf = remembered(cell => UNIT_WORDS.get(word(cell)) ?? '');
+  const quantityOf = remembered(parseQuantity);
+  const isDate = remembered(cell => DATE.test(cell));
+  let longest;
+  const text = cell => {
+    if (!cell) return '';
+    if (cell.length > longest) longest = cell.length;
+    return unguarded(cell.trim());
+  };
 
   return cells => {
+    longest = 0;
+    const category = text(cells[mapping.category]);
+    const unit = text(cells[mapping.unit]);
+    const typed = text(cells[mapping.quantity]);
+    const model = text(cells[mapping.hook_model]);
     const values = {
-      category: '',
-      name: '',
-      brand: '',
-      colour: '',
-      size: '',
-      quantity: '',
-      unit: '',
-      location: '',
-      hook_manufacturer: '',
-      hook_model: '',
-      notes: '',
+      category: categoryOf(category) || (!category && model ? 'hook' : 'other'),
+      name: text(cells[mapping.name]),
+      brand: text(cells[mapping.brand]),
+      colour: text(cells[mapping.colour]),
+      size: text(cells[mapping.size]),
+      quantity: hasQuantity ? quantityOf(typed) : 1,
+      unit: unitOf(unit) || 'pcs',
+      location: text(cells[mapping.location]),
+      hook_manufacturer: text(cells[mapping.hook_manufacturer]),
+      hook_model: model,
+      notes: text(cells[mapping.notes]),
     };
-    for (const [column, at] of mapped) {
-      if (cells[at]) values[column] = unguarded(cells[at].trim());
-    }
-    const {category, unit, size, quantity: typed} = values;
-    values.quantity = hasQuantity ? parseQuantity(typed) : 1;
 
-    const tooLong = LENGTH_LIST.find(([column, most]) => values[column].length > most);
+    const overflows =
+      cells.length > headers.length && cells.slice(headers.length).some(cell => cell.trim());
     const problem =
-      (cells.length > headers.length &&
-        cells.slice(headers.length).some(cell => cell.trim()) &&
+      (overflows &&
         'The row has more cells than the header. Put quotes around any cell that holds a comma') ||
       (!values.name && 'The name is empty') ||
-      (hasQuantity && quantityProblem(typed, values.quantity)) ||
-      (tooLong && `The ${tooLong[0].replace('_', ' ')} is longer than ${tooLong[1]} characters`);
-    if (problem) return {values, problem};
+      (!(values.quantity >= 0 && values.quantity <= LIMITS.quantity) &&
+        quantityProblem(typed, values.quantity)) ||
+      (longest > LIMITS.locationName && lengthProblem(values));
+    if (problem) return {problem};
 
     const warnings = [];
-    const impliedCategory = !category && values.hook_model ? 'hook' : 'other';
-    values.category = CATEGORIES.includes(word(category)) ? word(category) : impliedCategory;
-    if (category && values.category !== word(category))
-      warnings.push(`The category "${category.slice(0, 40)}" became other`);
-    values.unit = UNIT_WORDS.get(word(unit)) ?? 'pcs';
-    if (unit && !UNIT_WORDS.has(word(unit)))
-      warnings.push(`The unit "${unit.slice(0, 40)}" became pcs`);
-    if (size.length > 4 && DATE.test(size)) {
+    if (category && values.category === 'other' && !categoryOf(category))
+      warnings.push(`The category ${quoted(category)} became other`);
+    if (unit && values.unit === 'pcs' && !unitOf(unit))
+      warnings.push(`The unit ${quoted(unit)} became pcs`);
+    if (values.size.length > 4 && isDate(values.size)) {
       warnings.push(
-        `The size "${size}" looks like a date: a spreadsheet turns 1/8 into 8-Jan. Correct it in the material`,
+        `The size ${quoted(values.size)} looks like a date: a spreadsheet turns 1/8 into 8-Jan. Correct it in the material`,
       );
     }
     return {values, warnings};

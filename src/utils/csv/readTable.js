@@ -5,6 +5,8 @@ import {guessMapping} from './columns.js';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 const HEADER_WITHIN = 30;
+const KNOWN_HEADER = 1000;
+const SURE_HEADER = 4 * KNOWN_HEADER;
 const WORKBOOK_STARTS = ['80,75,3,4', '208,207,17,224'];
 
 /** A file that cannot be imported at all. Its message is for the user. */
@@ -42,12 +44,12 @@ function findHeader(lines) {
   const declared = /^"?sep=(.)/i.exec(lines[0])?.[1];
   let best = {fit: 0};
   lines.forEach((line, at) => {
-    if (declared && at === 0) return;
+    if ((declared && at === 0) || best.fit >= SURE_HEADER) return;
     for (const delimiter of declared ? [declared] : DELIMITERS) {
       const [cells = []] = parse(line, delimiter).data;
       const known = Object.keys(guessMapping(cells)).length;
       const width = cells.filter(isFilled).length;
-      const fit = (known > 1 || known === width ? known * 1000 : 0) + width;
+      const fit = (known > 1 || known === width ? known * KNOWN_HEADER : 0) + width;
       if (fit > best.fit) best = {fit, at, delimiter, headers: cells.map(cell => cell.trim())};
     }
   });
@@ -61,15 +63,20 @@ function countBreaks(cells) {
   return breaks;
 }
 
-/** Whether a cell that runs over lines holds what were meant as rows of their own. */
-const holdsRows = (cells, {delimiter, headers}) =>
-  headers.length > 2 &&
-  cells.some(cell =>
-    cell
-      .split('\n')
-      .slice(1)
-      .some(line => line.split(delimiter).length >= headers.length),
+/** Whether a record that runs over lines was meant as several rows: its lines are whole rows. */
+function holdsRows(cells, {delimiter, headers}) {
+  const [first, ...rest] = cells
+    .join(delimiter)
+    .split('\n')
+    .map(line => line.split(delimiter).length);
+  const isWhole = width => width === headers.length;
+  return (
+    headers.length > 1 &&
+    (isWhole(cells.length)
+      ? first >= headers.length && rest.some(isWhole)
+      : rest.some(width => width > 2))
   );
+}
 
 const strayQuote = line =>
   new CsvRefusal(
@@ -85,19 +92,24 @@ export function readTable(bytes) {
     .slice(0, header.at + 1)
     .reduce((length, line) => length + line.length + 1, 0);
 
+  const body = text.slice(bodyAt);
+  // A file far past the limit is not parsed whole. The margin is for a spreadsheet's empty rows.
+  const {data, errors, meta} = parse(body, header.delimiter, {preview: LIMITS.csvRows * 3});
+  const hasBreaks = data.length < body.split('\n', data.length + 1).length;
+
   const rows = [];
-  let line = header.at + 2;
-  const step = ({data: cells, errors}) => {
-    const breaks = countBreaks(cells);
-    if (errors.length || (breaks && holdsRows(cells, header))) throw strayQuote(line);
-    if (cells.some(isFilled) && rows.push({line, cells}) > LIMITS.csvRows) {
-      throw new CsvRefusal(
-        `This file has more than ${LIMITS.csvRows} rows. Split it into smaller files.`,
-      );
-    }
+  for (let at = 0, line = header.at + 2; at < data.length; at++) {
+    const cells = data[at];
+    const breaks = hasBreaks ? countBreaks(cells) : 0;
+    if (errors[0]?.row === at || (breaks && holdsRows(cells, header))) throw strayQuote(line);
+    if (cells.some(isFilled)) rows.push({line, cells});
     line += 1 + breaks;
-  };
-  parse(text.slice(bodyAt), header.delimiter, {step});
+  }
+  if (meta.truncated || rows.length > LIMITS.csvRows) {
+    throw new CsvRefusal(
+      `This file has more than ${LIMITS.csvRows} rows. Split it into smaller files.`,
+    );
+  }
   if (!rows.length) throw new CsvRefusal('This file has a header but no rows under it.');
   return {headers: header.headers, rows};
 }

@@ -1,18 +1,14 @@
 import {perRecord} from '../records/perRecord.js';
 import {remembered} from '../records/remembered.js';
 import {readTerms, wordsOfTokens} from '../words/readWords.js';
-import {splitTokens} from '../words/tokens.js';
+import {fold} from '../words/tokens.js';
 import {isHookSize} from './sizes.js';
 
 // Which hook a model number names, however it is spaced: "TMC 200 R", "tmc200r", "Dai-Riki #135".
 
 const LONGEST_CODE = 7;
 
-export const squash = text =>
-  splitTokens(text)
-    .map(token => token.raw)
-    .join('')
-    .replace(/[#"]/g, '');
+export const squash = text => fold(text).replace(/[ -/:-@[-`{-~]/g, '');
 
 /** A maker's name in one spelling: "TMC" and "Tiemco" give the same. */
 export const makerKey = remembered(manufacturer => readTerms(manufacturer)[0] ?? '');

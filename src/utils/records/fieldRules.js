@@ -25,17 +25,31 @@ export const oneOf = choices => value =>
 export const matching = (pattern, description) => value =>
   typeof value === 'string' && pattern.test(value) ? undefined : `must be ${description}`;
 
+/** Skips `rule` for the value that last passed it. A batch repeats its stamp and its location. */
+function unlessJustPassed(rule) {
+  let passed = NaN;
+  return value => {
+    if (value === passed) return undefined;
+    const problem = rule(value);
+    if (!problem) passed = value;
+    return problem;
+  };
+}
+
 /** Ids are keys of plain objects, so `constructor` and its kind are not ids. */
 export const id = value =>
   typeof value === 'string' && ID.test(value) && !(value in Object.prototype)
     ? undefined
     : 'is not a valid id';
 
+export const repeatedId = unlessJustPassed(id);
+
 /** One fixed form, so that instants compare as strings. */
-export const instant = value =>
+export const instant = unlessJustPassed(value =>
   typeof value === 'string' && INSTANT.test(value) && !Number.isNaN(Date.parse(value))
     ? undefined
-    : 'must be a UTC time such as 2027-01-31T09:30:00.000Z';
+    : 'must be a UTC time such as 2027-01-31T09:30:00.000Z',
+);
 
 export const listOf = (rule, max) => value => {
   if (!Array.isArray(value)) return 'must be a list';

@@ -1,5 +1,16 @@
 import {CATEGORIES, EYES, GAPES, HOOK_TYPES, SHAPES, UNITS} from './choices.js';
-import {flag, id, instant, integer, listOf, matching, number, oneOf, text} from './fieldRules.js';
+import {
+  flag,
+  id,
+  instant,
+  integer,
+  listOf,
+  matching,
+  number,
+  oneOf,
+  repeatedId,
+  text,
+} from './fieldRules.js';
 import {LIMITS} from './limits.js';
 
 // The one description of a record, for forms, imports, the server and a Wi-Fi peer.
@@ -55,7 +66,7 @@ const FIELDS = {
     size,
     quantity: required('Quantity', amount),
     unit: required('Unit', oneOf(UNITS)),
-    locationId: required('Location', id),
+    locationId: required('Location', repeatedId),
     hookId: required('Hook', id, material => material.category === 'hook'),
     photoKey,
     notes,
@@ -96,15 +107,19 @@ const FIELD_LISTS = new Map(
   ]),
 );
 
-const isAbsent = value => value === undefined || value === null || value === '';
+// Indexed loops, here and below: these run for each field of an import, and on Hermes a
+// `for…of` costs more than the checks do.
 
 /** A message for each field that is wrong, by field name; null for a sound record. */
 export function fieldErrors(type, record) {
+  const fields = FIELD_LISTS.get(type);
   let errors = null;
-  for (const {name, label, rule, when} of FIELD_LISTS.get(type)) {
-    const value = record[name];
-    const problem = isAbsent(value) ? when?.(record) && 'is required' : rule(value);
-    if (problem) (errors ??= {})[name] = `${label} ${problem}`;
+  for (let at = 0; at < fields.length; at++) {
+    const field = fields[at];
+    const value = record[field.name];
+    const isAbsent = value === undefined || value === null || value === '';
+    const problem = isAbsent ? field.when?.(record) && 'is required' : field.rule(value);
+    if (problem) (errors ??= {})[field.name] = `${field.label} ${problem}`;
   }
   return errors;
 }
@@ -123,10 +138,14 @@ export function changeError(change) {
 
 /** The stored form of a draft: known fields only, text trimmed, empty fields left out. */
 export function tidyRecord(type, draft) {
+  const fields = FIELD_LISTS.get(type);
   const record = {};
-  for (const {name} of FIELD_LISTS.get(type)) {
-    const value = typeof draft[name] === 'string' ? draft[name].trim() : draft[name];
-    if (!isAbsent(value) && value.length !== 0) record[name] = value;
+  for (let at = 0; at < fields.length; at++) {
+    const {name} = fields[at];
+    const given = draft[name];
+    if (given === undefined || given === null) continue;
+    const value = typeof given === 'string' ? given.trim() : given;
+    if (value !== '' && (typeof value !== 'object' || value.length !== 0)) record[name] = value;
   }
   return record;
 }

@@ -30,15 +30,28 @@ export function colourTest({asked}) {
       : name.colours.every(run => isWhole(run, [])));
 }
 
-/** A packet may give a thread's size twice, "50D 12/0": the one that the material lacks is spare. */
-export function spareSizeTest({asked}) {
+const isOneBit = bits => (bits & (bits - 1)) === 0;
+
+const isLength = word =>
+  (word?.unit === 'inch' && parseFloat(word.term) >= 2) ||
+  (word?.unit === 'mm' && parseFloat(word.term) >= 50);
+
+/**
+ * `(entry, mask) => the bits of sizes that may be passed over`, or null if there are none. A packet
+ * may give a thread's size twice, "50D 12/0", or the length, 5-7", of what is kept without a size.
+ */
+export function spareSizeTest({asked, bitsOf}) {
   const [denier, aught] = ['denier', 'aught'].map(unit => asked.find(word => word.unit === unit));
-  if (!denier || !aught) return null;
+  const lengths = bitsOf(
+    word => word.role === 'number' && (isLength(word) || isLength(asked[asked.indexOf(word) + 1])),
+  );
+  if (!lengths && !(denier && aught)) return null;
   return (entry, mask) => {
     const stated = [...entry.size.words, ...entry.product.name.words].filter(
-      word => word.role === 'number',
+      word => word.role === 'number' || word.role === 'size',
     );
-    if (stated.length !== 1) return 0;
+    if (!stated.length) return lengths;
+    if (stated.length > 1 || !denier || !aught) return 0;
     return mask & aught.bit ? denier.bit : mask & denier.bit ? aught.bit : 0;
   };
 }
@@ -47,11 +60,13 @@ export function spareSizeTest({asked}) {
  * `mask => whether an item with those words is the same kind of thing`: true, false, or 'if named'
  * where that rests on the query holding the item's whole name.
  */
-export function kindTest({asked, bitsOf, model}) {
+export function kindTest({asked, bitsOf, model, required}) {
   const kinds = bitsOf(word => word.part === 'kind');
   const sources = bitsOf(word => word.role === 'source');
   const makers = bitsOf(word => word.part === 'maker');
   const telling = bitsOf(word => word.unit === 'aught' || word.unit === 'denier');
+  const qualifiers = bitsOf(word => word.role === 'other');
+  const anchors = makers | bitsOf(word => word.role === 'number');
   const forms = asked.filter(word => word.role === 'form' && !word.optional);
   // In "bead tweezers" and "dubbing wax" the last such word says what the thing is.
   const form = forms.length ? forms[forms.length - 1].bit : 0;
@@ -60,6 +75,10 @@ export function kindTest({asked, bitsOf, model}) {
     if (model) return (mask & model.bit) !== 0;
     if (!kinds) return makers ? (mask & makers) !== 0 : (mask & telling) !== 0;
     if ((mask & kinds) === kinds) return true;
+    // Short of one qualifier (countersunk, thin), and right in maker or size and in something else.
+    const lacking = kinds & ~mask;
+    if (isOneBit(lacking) && lacking & qualifiers && mask & anchors && !isOneBit(mask & required))
+      return true;
     if ((mask & sources) !== sources || !(mask & kinds)) return false;
     if (mask & form || (sources && !form)) return true;
     return form ? false : 'if named';

@@ -1,8 +1,10 @@
 import {makerKey} from '../hooks/codes.js';
+import {termsOfHook} from '../hooks/hookTerms.js';
 import {readHookQuery} from '../hooks/search.js';
 import {isHookSize} from '../hooks/sizes.js';
 import {endsUnsettled, readQuery} from '../words/readQuery.js';
 import {queryTokens} from '../words/textSearch.js';
+import {DESCRIBES_HOOKS} from '../words/vocabulary/roles.js';
 import {hookTerm, isColourWord} from './entry.js';
 
 const MOST_WORDS = 30; // One bit each.
@@ -18,16 +20,24 @@ function partOf(word, index) {
     : 'kind';
 }
 
+const describesHook = word => word.role === 'hookWord' || DESCRIBES_HOOKS.has(word.term);
+
 /** The model number asked for, unless the other words show that it is just a number: "GSP 100". */
 function modelWord(words) {
   const code = words.find(word => word.hooks);
   if (!code) return undefined;
-  const otherThing = word =>
-    (word.role === 'form' && !['hook', 'wire', 'eye', 'shank'].includes(word.term)) ||
-    (word.unit === 'aught' && !isHookSize(word.term));
   const isItsMaker = ({term}) => code.hooks.some(hook => makerKey(hook.manufacturer) === term);
   if (words.some(isItsMaker)) return code;
-  return words.some(word => word.role === 'maker' || otherThing(word)) ? undefined : code;
+  const fitsHook = word =>
+    describesHook(word) ||
+    word.role === 'filler' ||
+    (word.role === 'number' && (!word.unit || isHookSize(word.term))) ||
+    code.hooks.some(hook => word.terms.some(term => termsOfHook(hook).includes(term)));
+  const isOtherThing = word => ['maker', 'form', 'source'].includes(word.role) && !fitsHook(word);
+  // A short plain number is as often a denier or a shade, so it needs every word on its side.
+  return (/^\d{1,3}$/.test(code.text) ? words.every(fitsHook) : !words.some(isOtherThing))
+    ? code
+    : undefined;
 }
 
 function askForModel(words, model) {
@@ -37,11 +47,7 @@ function askForModel(words, model) {
       if (word !== model) model.hooks = [...model.hooks, ...word.hooks];
       word.optional = word !== model;
     }
-    const describes =
-      word.role === 'hookWord' ||
-      word.role === 'size' ||
-      ['round', 'super', 'ultra', 'mini', 'shank', 'hook'].includes(word.term);
-    if (describes) word.optional = true;
+    if (describesHook(word)) word.optional = true;
   }
   model.part = 'model';
   model.terms = model.hooks.map(hook => hookTerm(hook.id));
@@ -96,6 +102,10 @@ export function readQuestion(index, query) {
     tooLong: counted[MOST_WORDS]?.optional === false,
     model,
     hookSize: size?.term,
+    mayBeHook:
+      Boolean(model) ||
+      words.some(word => describesHook(word) && word.role !== 'size' && word.role !== 'other') ||
+      !words.some(word => word.role === 'form'),
     unsettled: endsUnsettled(query, tokens, index.terms),
   };
 }

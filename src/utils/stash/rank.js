@@ -31,7 +31,8 @@ function createTop(limit) {
  */
 export function rankItems(index, question, {limit, loose}) {
   const {items, entries} = index;
-  const {asked, required, bitsOf} = question;
+  const {asked, required, bitsOf, mayBeHook} = question;
+  const form = asked.find(word => word.role === 'form')?.term;
   const [sameColour, spareSize, sameKind] = [colourTest, spareSizeTest, kindTest].map(test =>
     test(question),
   );
@@ -48,6 +49,8 @@ export function rankItems(index, question, {limit, loose}) {
       byMask.set(mask, judged);
     }
     const entry = entries[slot];
+    // The chart calls a hook "down eye" or "tube fly", which does not make it eyes or a tube.
+    if (entry.hook && !mayBeHook && !entry.product.name.terms.includes(form)) return;
     const hasAll = ((spareSize ? mask | spareSize(entry, mask) : mask) & required) === required;
     if (!hasAll && (!judged.kind || (same.count > 0 && !loose))) return;
     const {inStock} = items[slot];

@@ -48,7 +48,7 @@ export const ROLES = {
     a an and the of by for with in on from fly tying flytying material original waxed premium select
     genuine quality professional new colour size dyed strung carded card pack packet pkg bag box
     spool bottle piece patch each qty inc ltd llc co company farm product outdoor competition brand
-    heritage signature series`),
+    heritage signature series per approx hank skein bulk supply fishing`),
   // Describes a hook, and may be passed over beside a model number, which settles it.
   hookWord: wordList(`
     dry wet nymph streamer jig salt water scud emerger pupa caddis midge shrimp buzzer grub grubber
@@ -63,3 +63,10 @@ export const ROLES = {
     head chain ice arctic finn craft rubber silicone antron poly nylon rayon thin thick worm ant bee
     pin pine bar cord gut tag stone wood blood glo brite soft hard mini`),
 };
+
+/** Words with other roles that, beside a model number, only describe the hook. */
+export const DESCRIBES_HOOKS = new Set(
+  wordList(
+    'hook shank round super ultra mini micro fine xfine standard medium narrow wide light single double treble',
+  ),
+);
