@@ -25,7 +25,6 @@ const NOT_IN_HERMES = {
   globals: ['structuredClone', 'Buffer', 'crypto', 'document', 'localStorage', 'Intl', 'Iterator'],
   properties: [
     'toSorted',
-    ,
     'fromAsync',
     'withResolvers',
     'toWellFormed',

@@ -1,5 +1,5 @@
 // Things that a tier does in more than one journey.
-import {button, byId, expect, field, openTab, text} from './app.js';
+import {byId, expect, field, openTab, text} from './app.js';
 
 export const materialRow = (page, name) => byId(page, 'material').filter({hasText: name});
 

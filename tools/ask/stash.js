@@ -1,14 +1,15 @@
 import {readFileSync} from 'node:fs';
 import {createInterface} from 'node:readline';
-import {selectStashIndex} from '../../src/store/stash/selectors.js';
+import {createStashSelector} from '../../src/store/stash/selectors.js';
 import {checkStash} from '../../src/utils/stash/check.js';
 import {loadBench} from '../loadBench.js';
 
 /** `query => {verdict, rows}` against the stash in `file`. */
 export async function openStash(file) {
   const {store, rowOf} = await loadBench(readFileSync(file));
+  const index = createStashSelector()(store.getState());
   return query => {
-    const {verdict, items, error} = checkStash(selectStashIndex(store.getState()), query);
+    const {verdict, items, error} = checkStash(index, query);
     const rows = items.flatMap(item => item.materials.map(({id}) => rowOf.get(id)));
     return {verdict: verdict ?? 'none', rows, error};
   };

@@ -6,10 +6,10 @@ import {useLayout} from '../../theme/useLayout.js';
 
 function ShopCheckButton() {
   const navigation = useNavigation();
-  const {largeText, twoPanes} = useLayout();
+  const {narrow, twoPanes} = useLayout();
   const open = () =>
     navigation.navigate('Materials', {screen: 'ShopCheck', initial: false, pop: true});
-  if (largeText || twoPanes) {
+  if (narrow || twoPanes) {
     return <IconButton icon="basket-check-outline" label="Shop check" onPress={open} />;
   }
   return <Chip icon="basket-check-outline" label="Shop" spoken="Shop check" onPress={open} />;

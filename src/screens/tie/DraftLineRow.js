@@ -2,8 +2,10 @@ import {StyleSheet, View} from 'react-native';
 import {IconButton} from '../../common/controls/IconButton.js';
 import {Text} from '../../common/display/Text.js';
 import {Row} from '../../common/layout/Row.js';
+import {useLayout} from '../../theme/useLayout.js';
 
 export function DraftLineRow({role, label, active, onDrag, onUp, onDown, onPress}) {
+  const {narrow} = useLayout();
   const controls = (
     <View style={styles.controls}>
       <IconButton icon="arrow-up" label={`Move ${role} up`} disabled={!onUp} onPress={onUp} />
@@ -23,7 +25,11 @@ export function DraftLineRow({role, label, active, onDrag, onUp, onDown, onPress
     </View>
   );
   return (
-    <Row testID="draft-line" selected={active} accessory={controls} onPress={onPress}>
+    <Row
+      testID="draft-line"
+      selected={active}
+      {...{[narrow ? 'footer' : 'accessory']: controls}}
+      onPress={onPress}>
       <Text variant="detail" tone="muted">
         {role}
       </Text>

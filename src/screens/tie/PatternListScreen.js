@@ -43,7 +43,7 @@ export function PatternListScreen() {
     <EmptyState
       icon="feather"
       title="No patterns yet"
-      message="Save a recipe, and see at a glance whether you have everything to tie it.">
+      message="Save a recipe, and see at a glance whether your bench can tie it.">
       <Button icon="plus" label="Add a pattern" onPress={() => add()} />
     </EmptyState>
   );

@@ -52,6 +52,7 @@ export function createRowReader(headers, mapping) {
   const unitOf = remembered(cell => UNIT_WORDS.get(word(cell)) ?? '');
   const quantityOf = remembered(parseQuantity);
   const isDate = remembered(cell => DATE.test(cell));
+  const modelOf = remembered(cell => cell.replace(/^(\d+)[.,]0+$/, '$1')); // A spreadsheet's 100.0
   let longest;
   const text = cell => {
     if (!cell) return '';
@@ -64,7 +65,7 @@ export function createRowReader(headers, mapping) {
     const category = text(cells[mapping.category]);
     const unit = text(cells[mapping.unit]);
     const typed = text(cells[mapping.quantity]);
-    const model = text(cells[mapping.hook_model]);
+    const model = modelOf(text(cells[mapping.hook_model]));
     const values = {
       category: categoryOf(category) || (!category && model ? 'hook' : 'other'),
       name: text(cells[mapping.name]),

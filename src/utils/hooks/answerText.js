@@ -43,7 +43,7 @@ export function answerText({source, size, answer: {verdict, graded, buy}, placeO
   return {
     status: verdict === 'same' ? 'have' : 'substitute',
     headline: HEADLINES[verdict] ?? `${inOtherSize} ${sizeShift(best, size)}`,
-    detail: `${hookName(best.hook)} ${sizesText(holdings)}, ${stock}.${difference ? ` ${capitalised(difference)}.` : ''}`,
+    detail: `${hookName(best.hook)} ${sizesText(holdings)}${holdings.length > 1 ? '. In all' : ''}, ${stock}.${difference ? ` ${capitalised(difference)}.` : ''}`,
     caution: restsOnEstimate(source, best.hook) ? 'Some of these ratings are estimated.' : null,
   };
 }

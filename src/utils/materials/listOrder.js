@@ -1,3 +1,4 @@
+import {sizeKey, sizeStep} from '../hooks/sizes.js';
 import {CATEGORIES} from '../records/choices.js';
 import {perRecord} from '../records/perRecord.js';
 import {foldCase} from './twins.js';
@@ -5,8 +6,17 @@ import {foldCase} from './twins.js';
 // Keys compare as plain strings, since `localeCompare` takes seconds on Hermes.
 const padNumbers = text => text.replace(/\d+/g, digits => digits.padStart(6, '0'));
 
+/** Smallest first, except that hooks go from the largest as their numbers do: 1/0, 1, 2, 14. */
+function sizeOrder(category, size) {
+  const step = category === 'hook' ? sizeStep(sizeKey(size)) : NaN;
+  if (!Number.isNaN(step)) return String(step * 2 + 100);
+  return foldCase(size).replace(/(\d+)\/([1-9]\d*)/, (_, top, bottom) => (top / bottom).toFixed(3));
+}
+
 const sortKey = perRecord(({category, name, brand, colour, size, id}) => {
-  const words = padNumbers([name, brand, colour, size].map(foldCase).join('\n'));
+  const words = padNumbers(
+    [name, brand, colour, sizeOrder(category, size)].map(foldCase).join('\n'),
+  );
   return `${String.fromCharCode(65 + CATEGORIES.indexOf(category))}${words}\n${id}`;
 });
 

@@ -18,6 +18,14 @@ test('materials are grouped by category, and numbers sort as numbers', () => {
   ]);
 });
 
+test.each([
+  ['hook', ['2/0', '1/0', '1', '#2', '14']],
+  ['bead', ['3/32"', '7/64"', '1/8"']],
+])('%s sizes are in a tier’s order', (category, sizes) => {
+  const materials = [...sizes].reverse().map(size => aMaterial({category, size}));
+  expect(sortMaterials(materials).map(({size}) => size)).toEqual(sizes);
+});
+
 test('sorting from the last result gives what sorting afresh gives', () => {
   const entry = fc.tuple(fc.string({maxLength: 2}), fc.boolean(), fc.boolean());
   fc.assert(

@@ -41,9 +41,13 @@ const VULGAR = {'¼': ' 1/4', '½': ' 1/2', '¾': ' 3/4'};
  * and for "1,000", which is one to some tiers and a thousand to others.
  */
 export function parseQuantity(typed) {
-  const text = typed.replace(/[¼½¾]/, mark => VULGAR[mark]).trim();
+  const text = typed
+    .replace(/[¼½¾]/, mark => VULGAR[mark])
+    .normalize('NFKC')
+    .trim();
   if (/^[1-9]\d{0,2},\d{3}$/.test(text)) return NaN;
-  if (/^[-+]?(\d+[.,]?\d*|[.,]\d+)$/.test(text)) return Number(text.replace(',', '.')) + 0;
+  if (/^[-+]?(\d+[.,]?\d*|[.,]\d+)(e[-+]?\d\d?)?$/i.test(text))
+    return Number(text.replace(',', '.')) + 0;
   const [, whole = 0, top, bottom] = /^(?:(\d+) +)?(\d+)\/([1-9]\d*)$/.exec(text) ?? [];
   return Number(whole) + top / bottom;
 }

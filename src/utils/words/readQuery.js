@@ -25,6 +25,7 @@ function preferHeld(forms, index) {
 
 /** What an unknown word may be: the beginning of words, a slip, or two words run together. */
 function guess(token, form, index, isLast) {
+  if (form.length === 2 && index.together(form[0], form[1])) return [...form].map(raw => ({raw})); // E-Z
   const begun = form.length > 1 || isLast ? index.completions(form) : [];
   const slipped = !begun.length && allowsSlip(token.raw);
   const forms = preferHeld(slipped ? index.nearWords(form) : begun, index);
@@ -40,7 +41,7 @@ function respell(tokens, index) {
     const form = isWord(token) && singular(token.raw);
     const joined = form && isWord(next) && singular(token.raw + next.raw);
     const isUnit = tokens[at - 1]?.isNumber && token.raw.length <= 2 && token.glued;
-    if (joined && index.holds(joined) && !(index.holds(form) && index.holds(singular(next.raw)))) {
+    if (joined && index.holds(joined) && !index.together(form, singular(next.raw))) {
       respelt.push({raw: `${token.raw} ${next.raw}`, form: joined});
       at++;
     } else if (!form || isUnit || index.knows(form) || SHORT_FORMS.has(form)) respelt.push(token);
@@ -54,6 +55,10 @@ function meanings(word, index) {
   const {term, token} = word;
   if (token?.options) return token.options.map(form => termsOfForm(form)[0]);
   if (SHORT_FORMS.has(term)) return [term, ...SHORT_FORMS.get(term)];
+  if (!index.holds(term) && token?.form && token.form !== term && token.form.length > 3) {
+    // Another word's short form or misspelling, but here more likely a beginning: artic.
+    return [term, ...index.completions(token.form).filter(index.holds)];
+  }
   if (index.holds(term) || !token || term.length <= SLIPS_FROM || !allowsSlip(term)) return [term];
   // The slip may be the bench's own.
   return [term, ...index.nearWords(term).filter(near => !VOCABULARY.has(near))];

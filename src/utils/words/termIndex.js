@@ -36,6 +36,12 @@ export function createTermIndex() {
     holds: term => postings.has(term),
     slotsOf: term => postings.get(term),
 
+    /** Whether anything has both terms. */
+    together(one, other) {
+      const slots = new Set(postings.get(one));
+      return (postings.get(other) ?? []).some(slot => slots.has(slot));
+    },
+
     /** Slots must be added in rising order. */
     add(term, slot) {
       const slots = postings.get(term);

@@ -3,9 +3,11 @@ import {IconButton} from '../../../common/controls/IconButton.js';
 import {SearchField} from '../../../common/controls/SearchField.js';
 import {Text} from '../../../common/display/Text.js';
 import {space} from '../../../theme/spacing.js';
+import {useLayout} from '../../../theme/useLayout.js';
 
 /** The search field and the scan button, which sit on the keyboard, under one thumb. */
 export function QueryBar({ref, query, newCode, onChange, onSubmit, onScan, onDropCode}) {
+  const {largeText} = useLayout();
   return (
     <>
       {newCode ? (
@@ -21,7 +23,7 @@ export function QueryBar({ref, query, newCode, onChange, onSubmit, onScan, onDro
           <SearchField
             ref={ref}
             label="Search your stash"
-            placeholder="What the packet says"
+            placeholder={largeText ? 'Packet' : 'What the packet says'}
             autoFocus
             selectTextOnFocus
             value={query}
