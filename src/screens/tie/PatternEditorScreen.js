@@ -5,7 +5,6 @@ import {useDispatch, useSelector} from 'react-redux';
 import {Button} from '../../common/controls/Button.js';
 import {Field} from '../../common/controls/Field.js';
 import {SectionLabel} from '../../common/display/SectionLabel.js';
-import {Text} from '../../common/display/Text.js';
 import {Block} from '../../common/layout/Block.js';
 import {selectCatalogue} from '../../store/hooks/catalogue.js';
 import {savePattern} from '../../store/patterns/editPatterns.js';
@@ -15,6 +14,7 @@ import {sizes} from '../../theme/spacing.js';
 import {inRecipeOrder, needLabel, needOf} from '../../utils/patterns/lines.js';
 import {LIMITS} from '../../utils/records/limits.js';
 import {DetailPage} from '../navigation/DetailPage.js';
+import {SaveFooter} from '../navigation/SaveFooter.js';
 import {useLeaveGuard} from '../navigation/useLeaveGuard.js';
 import {PhotoField} from '../photos/PhotoField.js';
 import {DraftLineRow} from './DraftLineRow.js';
@@ -123,20 +123,11 @@ export function PatternEditorScreen({navigation, route}) {
       />
     </Block>
   );
-  const [firstError] = Object.values(errors);
-  const footer = (
-    <>
-      {firstError ? (
-        <Text variant="detail" bold tone="missing">
-          Not saved. {firstError}.
-        </Text>
-      ) : null}
-      <Button label="Save" onPress={save} />
-    </>
-  );
 
   return (
-    <DetailPage title={patternId ? 'Edit pattern' : 'New pattern'} footer={footer}>
+    <DetailPage
+      title={patternId ? 'Edit pattern' : 'New pattern'}
+      footer={<SaveFooter errors={errors} onSave={save} />}>
       <DraggableFlatList
         data={lines}
         keyExtractor={keyOf}

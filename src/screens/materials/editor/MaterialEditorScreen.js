@@ -1,7 +1,6 @@
 import {useState} from 'react';
 import {useDispatch, useSelector, useStore} from 'react-redux';
 import {Button} from '../../../common/controls/Button.js';
-import {Text} from '../../../common/display/Text.js';
 import {useToast} from '../../../common/display/Toast.js';
 import {Form} from '../../../common/layout/Form.js';
 import {selectPlaceOf} from '../../../store/locations/selectors.js';
@@ -13,6 +12,7 @@ import {changedNames, toFields, toForm} from '../../../utils/materials/form.js';
 import {likelyLocationId} from '../../../utils/materials/habits.js';
 import {fieldErrors, tidyRecord} from '../../../utils/records/schema.js';
 import {DetailPage} from '../../navigation/DetailPage.js';
+import {SaveFooter} from '../../navigation/SaveFooter.js';
 import {useLeaveGuard} from '../../navigation/useLeaveGuard.js';
 import {DeleteMaterialSheet} from './DeleteMaterialSheet.js';
 import {MaterialFields} from './MaterialFields.js';
@@ -64,20 +64,10 @@ export function MaterialEditorScreen({navigation, route}) {
     leave();
   };
 
-  const [firstError] = Object.values(errors);
-  const footer = (
-    <>
-      {firstError ? (
-        <Text variant="detail" bold tone="missing">
-          Not saved. {firstError}.
-        </Text>
-      ) : null}
-      <Button label="Save" onPress={save} />
-    </>
-  );
-
   return (
-    <DetailPage title={material ? 'Edit material' : 'New material'} footer={footer}>
+    <DetailPage
+      title={material ? 'Edit material' : 'New material'}
+      footer={<SaveFooter errors={errors} onSave={save} />}>
       <Form>
         <MaterialFields materialId={materialId} form={form} errors={errors} setForm={setForm} />
         {material ? (
