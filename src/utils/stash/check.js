@@ -31,7 +31,9 @@ function orderHooks(index, rows, {size, graded}) {
   const standIns = graded
     .slice(0, MOST_ITEMS)
     .map(entry => ({slot: index.indexed.get(entry.materials[0]), mask: 0, entry}));
-  const leads = standIns[0] && standIns[0].entry.grade !== 'other-size' ? 1 : 0;
+  // The very hook in the very size can still differ, in its finish or its barb.
+  const isVeryOne = size && rows.some(({slot}) => index.entries[slot].sizeTerms.includes(size));
+  const leads = !isVeryOne && standIns[0] && standIns[0].entry.grade !== 'other-size' ? 1 : 0;
   return [
     ...standIns.slice(0, leads),
     ...[...rows].sort((a, b) => away(a) - away(b)),

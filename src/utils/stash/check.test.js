@@ -145,6 +145,14 @@ test.each([
   });
 });
 
+test.each([
+  ['tmc 100 gold 14', 'You have it in Bronze, not Gold'],
+  ['uv pearl krystal flash', 'You have it in Pearl, not UV Pearl'],
+  ['rabbit dubbing tan', expect.stringMatching(/^The nearest that you have is .*Dubbing Tan/)],
+])('on the sample bench, "%s" says what differs', (query, difference) => {
+  expect(checkStash(sample, query).difference).toEqual(difference);
+});
+
 test('a hook named only "dry hooks" is found by its chart entry', () => {
   const index = indexOf([
     aMaterial({category: 'hook', name: 'dry hooks', hookId: 'hanak-h130bl', size: '#16'}),
@@ -188,6 +196,7 @@ test('a duplicate is found in a tier’s other notation, but not in another colo
 });
 
 test.each([
+  ['hareline brass beads 5/32" gold', {category: 'bead', name: 'Brass Beads', size: '5/32"'}],
   ['tmc 2302 #12', {category: 'hook', hookId: 'tiemco-2302', size: '12'}],
   ['purple maribou', {category: 'feather', name: 'Strung Marabou Blood Quills', colour: 'Purple'}],
   [

@@ -1,11 +1,8 @@
 import {hookMaterialDraft} from '../hooks/names.js';
+import {titled} from '../words/titled.js';
 import {CATEGORY_OF_WORD} from '../words/vocabulary/categories.js';
 import {checkStash} from './check.js';
 import {readQuestion} from './question.js';
-
-const CAPITALS = /^(utc|uni|cdc|uv|gsp|fnf|slf|vmc|ep)$/;
-const titled = word =>
-  CAPITALS.test(word) ? word.toUpperCase() : word[0].toUpperCase() + word.slice(1);
 
 /** A word as it should be stored: a slip or a beginning is written out. */
 const spelt = word =>
@@ -13,10 +10,7 @@ const spelt = word =>
 
 function phrase(words) {
   const parts = [...new Set(words.map(word => (word.role === 'number' ? word.text : spelt(word))))];
-  return parts
-    .flatMap(part => part.split(' '))
-    .map(titled)
-    .join(' ');
+  return titled(parts.join(' '));
 }
 
 /** What "Bought it" fills the Material Editor with. */
@@ -36,10 +30,15 @@ export function draftFromQuery(index, query) {
     told.filter((word, at) => (isColour(word, at) ? 'colour' : word.part) === part);
   const traits = {colour: phrase(of('colour')), size: firstSize < 0 ? '' : phrase(of('size'))};
 
-  const held = nearest && index.entries[index.indexed.get(nearest)].product.terms;
+  const product = nearest && index.entries[index.indexed.get(nearest)].product;
+  const forms = product?.name.kinds.filter(word => word.role === 'form') ?? [];
+  const isAsked = ({term}) => words.some(word => word.terms.includes(term));
   const isSameProduct =
-    held &&
-    [...of('kind'), ...of('maker')].every(word => word.terms.some(term => held.includes(term)));
+    product &&
+    (!of('kind').length || !forms.length || forms.some(isAsked)) &&
+    [...of('kind'), ...of('maker')].every(word =>
+      word.terms.some(term => product.terms.includes(term)),
+    );
   if (isSameProduct) {
     const {category, name, brand, unit, hookId} = nearest;
     return {category, name, brand, unit, hookId, ...traits};

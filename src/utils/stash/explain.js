@@ -1,8 +1,8 @@
 import {sizedName, sizeShift} from '../hooks/answerText.js';
 import {materialLabel, sizeLabel} from '../materials/describe.js';
 import {formatSize} from '../hooks/sizes.js';
+import {titled} from '../words/titled.js';
 
-const titled = text => text.replace(/(^|\s)[a-z]/g, start => start.toUpperCase());
 const asTyped = words => [...new Set(words.map(word => word.text))].join(' ');
 
 /** The query's words as the screen shows them, against the item with `mask`. */

@@ -70,6 +70,7 @@ export function kindTest({asked, bitsOf, model, required}) {
   const forms = asked.filter(word => word.role === 'form' && !word.optional);
   // In "bead tweezers" and "dubbing wax" the last such word says what the thing is.
   const form = forms.length ? forms[forms.length - 1].bit : 0;
+  const dubbing = form & bitsOf(word => word.term === 'dubbing');
 
   return mask => {
     if (model) return (mask & model.bit) !== 0;
@@ -79,6 +80,7 @@ export function kindTest({asked, bitsOf, model, required}) {
     const lacking = kinds & ~mask;
     if (isOneBit(lacking) && lacking & qualifiers && mask & anchors && !isOneBit(mask & required))
       return true;
+    if (mask & dubbing) return true; // Whatever fur it is made of.
     if ((mask & sources) !== sources || !(mask & kinds)) return false;
     if (mask & form || (sources && !form)) return true;
     return form ? false : 'if named';

@@ -1,4 +1,4 @@
-import {lineList} from './lists.js';
+import {lineList, wordList} from './lists.js';
 
 /** What is meant = the other ways that it is written. Plurals need no entry. */
 export const SPELLINGS = lineList(`
@@ -153,3 +153,6 @@ pheasant tail = rooster, ringneck, centre, center
 varnish = cement
 head cement = varnish
 `);
+
+/** Written in capitals. */
+export const INITIALS = wordList('bwo cdc cdl ep fnf gsp pmd slf uni utc uv vmc');
