@@ -31,7 +31,8 @@ export function draftFromQuery(index, query) {
   const traits = {colour: phrase(of('colour')), size: firstSize < 0 ? '' : phrase(of('size'))};
 
   const product = nearest && index.entries[index.indexed.get(nearest)].product;
-  const forms = product?.name.kinds.filter(word => word.role === 'form') ?? [];
+  const forms =
+    product?.name.kinds.filter(word => word.role === 'form' || word.role === 'source') ?? [];
   const isAsked = ({term}) => words.some(word => word.terms.includes(term));
   const isSameProduct =
     product &&
