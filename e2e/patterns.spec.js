@@ -58,6 +58,8 @@ test('Acceptance 3: of three lines two show Have with their location, and the ba
     await button(page, 'Add line').click();
     await button(page, role).click();
     await field(page, 'Description').fill(description);
+    await button(page, 'Close').click();
+    await button(page, 'Keep editing').click();
     await expectAccessible(page);
     if (link) await button(page, link).click();
     await button(page, 'Done').click();

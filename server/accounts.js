@@ -2,7 +2,7 @@ import {randomUUID} from 'node:crypto';
 import {Refusal} from './refusal.js';
 import {newToken, sha256} from './secrets.js';
 
-export const SIGN_IN_AGAIN = () => new Refusal(401, 'Sign in again.');
+const signInAgain = () => new Refusal(401, 'Sign in again.');
 
 /** The new account's id, or undefined if the email is taken. */
 export async function createAccount(db, email, passwordHash) {
@@ -38,7 +38,7 @@ export async function accountIdOf(db, token) {
     .select('account_id')
     .where('token_hash', '=', sha256(token))
     .executeTakeFirst();
-  if (!session) throw SIGN_IN_AGAIN();
+  if (!session) throw signInAgain();
   return session.account_id;
 }
 
@@ -54,6 +54,6 @@ export const withAccountLocked = (db, id, work) =>
       .where('id', '=', id)
       .returning(['last_stamp', 'record_bytes', 'photo_bytes'])
       .executeTakeFirst();
-    if (!account) throw SIGN_IN_AGAIN();
+    if (!account) throw signInAgain();
     return work(transaction, account);
   });

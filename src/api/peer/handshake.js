@@ -77,9 +77,9 @@ export async function greetHost(link, code) {
     responder: {share},
   });
   const channel = sealedChannel(link, key, 'guest', 'host');
+  link.setLimits(SYNC_LIMITS); // The host's first long message can come in one chunk with its reply.
   channel.send('confirm');
   await receiveOutcome(link);
-  link.setLimits(SYNC_LIMITS);
   await channel.receive();
   return channel;
 }

@@ -84,6 +84,7 @@ test('a link cut anywhere harms neither side, and a retry finishes the job', asy
   const whole = await setUp();
   await whole.join();
   const length = Buffer.concat(whole.sockets.wire).length;
+  // CUT_STRIDE=1 tries every byte.
   const stride = Number(process.env.CUT_STRIDE ?? 23);
 
   for (let cutAfter = 0; cutAfter < length; cutAfter += stride) {

@@ -1,6 +1,6 @@
 import {useNavigation, usePreventRemove} from '@react-navigation/native';
 import {useRef, useState} from 'react';
-import {ConfirmSheet} from '../../common/layout/ConfirmSheet.js';
+import {DiscardSheet} from '../../common/layout/DiscardSheet.js';
 
 /**
  * Asks before an editor with unsaved changes is left. Render `question` in the editor. After a
@@ -27,13 +27,7 @@ export function useLeaveGuard(hasChanges) {
   };
 
   const question = heldAction && (
-    <ConfirmSheet
-      title="Discard your changes?"
-      cancelLabel="Keep editing"
-      confirmLabel="Discard"
-      onCancel={() => setHeldAction(null)}
-      onConfirm={discard}
-    />
+    <DiscardSheet onKeep={() => setHeldAction(null)} onDiscard={discard} />
   );
   return {question, leave};
 }

@@ -7,14 +7,14 @@ import {chart, selectCatalogue} from './catalogue.js';
 export const saveOwnHook = fields => (dispatch, getState) => {
   const same =
     fields.model && findHook(selectCatalogue(getState()), fields.manufacturer ?? '', fields.model);
-  if (same && same.id !== fields.id) {
+  if (same && !same.deleted && same.id !== fields.id) {
     return {
       ok: false,
       reason: 'invalid',
       errors: {model: `${hookName(same)} is already in the chart`},
     };
   }
-  return dispatch(writeRecord('customHook', {...fields, deleted: false}));
+  return dispatch(writeRecord('customHook', {id: same?.id, ...fields, deleted: false}));
 };
 
 /** Keeps only what differs from the chart, so that the chart's later fixes still show through. */

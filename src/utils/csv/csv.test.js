@@ -3,6 +3,7 @@ import {readFileSync} from 'node:fs';
 import {loadBench} from '../../../tools/loadBench.js';
 import {asColumns, exportCsv} from '../../store/csv/exportCsv.js';
 import {importTable} from '../../store/csv/importCsv.js';
+import {removeCustomHook} from '../../store/hooks/editHooks.js';
 import {selectLive} from '../../store/records/selectors.js';
 import {COLUMNS, guessMapping} from './columns.js';
 import {readTable} from './readTable.js';
@@ -111,6 +112,17 @@ test('an export gives a fresh install the same materials, and adds none to its o
     again.skipped.length,
     selectLive.material(store.getState()).length,
   ]).toEqual([0, 300, 300]);
+});
+
+test('an export adds nothing to its own install after an own hook was taken off the list', async () => {
+  const {store, materials} = await imported(
+    'category,name,brand,hook_model\nhook,Wets,Sprite,S1160',
+  );
+  store.dispatch(removeCustomHook(materials[0].hookId));
+  const table = readTable(Buffer.from(exported(store)));
+  expect((await store.dispatch(importTable(table, guessMapping(table.headers)))).materials).toEqual(
+    [],
+  );
 });
 
 test('any text survives an export, and no cell starts a formula', async () => {

@@ -22,7 +22,14 @@ function corrected(hook, correction) {
 function ownHook(record) {
   const fields = given(record, ['id', 'manufacturer', 'model', 'use', ...CORRECTABLE]);
   const rated = given(record, RATINGS).length === RATINGS.length;
-  return {...BLANK, ...NO_LISTS, ...picked(record, fields), rated, own: true};
+  return {
+    ...BLANK,
+    ...NO_LISTS,
+    ...picked(record, fields),
+    rated,
+    own: true,
+    deleted: record.deleted,
+  };
 }
 
 export const readChart = hooks => hooks.map(hook => ({...hook, rated: true}));

@@ -1,6 +1,6 @@
 // Whether a tier would use one hook in another's place. docs/matching.md gives the rule in words.
 
-export const CLOSE_UP_TO = 2;
+const CLOSE_UP_TO = 2;
 
 const FAMILY = {
   straight: 'straight',
@@ -32,7 +32,7 @@ function costOfUse(wanted, offered, family) {
 }
 
 /** How far `offered` is from doing `wanted`'s job; Infinity where it never could. */
-export function distance(wanted, offered) {
+function distance(wanted, offered) {
   const family = FAMILY[wanted.shape];
   if (family !== FAMILY[offered.shape] || !wanted.rated || !offered.rated) return Infinity;
   if (wanted.type === 'salt' && offered.type !== 'salt') return Infinity;

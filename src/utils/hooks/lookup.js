@@ -3,7 +3,9 @@ import {ROLE_OF, termsOfForm, wordsOfTokens} from '../words/readWords.js';
 import {splitTokens} from '../words/tokens.js';
 import {makerKey, markCodes, squash} from './codes.js';
 
-const namesOf = perRecord(({hooks}) => {
+const namesOf = perRecord(({hooks: listed, byId}) => {
+  // Materials keep a deleted own hook, so their export must find it again.
+  const hooks = [...listed, ...[...byId.values()].filter(hook => hook.deleted)];
   const byName = new Map();
   const add = (hook, name) => {
     const key = `${makerKey(hook.manufacturer)} ${squash(name)}`;

@@ -1,5 +1,5 @@
 /** Why pairing stopped, in words for the user. */
-export const FAILURES = {
+const FAILURES = {
   interrupted: 'Wi-Fi sync interrupted',
   unreachable: 'The other device could not be reached. Check that both are on the same Wi-Fi.',
   notFound: 'No device is showing a code. If one is, type its address too.',
