@@ -78,7 +78,8 @@ test('a failed save is shown, and trying again keeps the edit', async ({page}) =
 });
 
 test('a screen that throws shows a way back', async ({page}) => {
-  await openApp(page, {records: {material: [aMaterial({name: 42})]}, tab: 'Materials'});
+  await openApp(page, {records: {material: [aMaterial({name: 'Damaged', barcodes: 42})]}});
+  await editMaterial(page, 'Damaged');
   await expect(text(page, 'This screen went wrong')).toBeVisible();
   await button(page, 'Back to the start').click();
   await expect(text(page, 'No patterns yet')).toBeVisible();

@@ -39,6 +39,7 @@ export function TypeCode({onJoin}) {
           cellCount={CODE_LENGTH}
           value={code}
           rootStyle={styles.cells}
+          textInputStyle={styles.unseen}
           renderCell={renderCell}
           onChangeText={text => setCode(text.replace(/\D/g, ''))}
         />
@@ -68,5 +69,6 @@ const useStyles = themedStyles(palette => ({
     borderColor: palette.outline,
     backgroundColor: palette.card,
   },
+  unseen: {color: 'transparent'}, // The cells show what is typed.
   focused: {borderColor: palette.copper},
 }));
