@@ -1,4 +1,4 @@
-import {useMemo, useState} from 'react';
+import {useDeferredValue, useMemo, useState} from 'react';
 import {useSelector} from 'react-redux';
 import {Button} from '../../common/controls/Button.js';
 import {ChipRow} from '../../common/controls/ChipRow.js';
@@ -50,7 +50,7 @@ export function MaterialListScreen() {
   const filterBy = name => value => setFilters({...filters, [name]: value});
   // The chosen place may have been deleted since.
   const placeId = places.find(({value}) => value === filters.placeId)?.value;
-  const rows = useRows(materials, {...filters, placeId});
+  const rows = useRows(materials, {...filters, placeId, query: useDeferredValue(filters.query)});
 
   const addHere = () => add({category: filters.category ?? undefined, locationId: placeId});
   const menu = [

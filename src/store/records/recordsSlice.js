@@ -41,11 +41,10 @@ function merged(state, changes, {needsPush}) {
   const [tables, pending, numbers] = [state.tables, state.pending, state.numbers].map(copyOnWrite);
   let {counter} = state;
   groupBy(changes, change => change.type).forEach((group, type) => {
-    const winners = group.filter(({record}) => replaces(record, state.tables[type][record.id]));
-    if (!winners.length) return;
+    if (!group.some(({record}) => replaces(record, state.tables[type][record.id]))) return;
     const [table, unsent, numbered] = [tables, pending, numbers].map(part => part.edit(type));
-    winners.forEach(({record}) => {
-      if (!replaces(record, table[record.id])) return; // A batch can hold two versions of it.
+    group.forEach(({record}) => {
+      if (!replaces(record, table[record.id])) return;
       table[record.id] = record;
       numbered[record.id] = ++counter;
       if (needsPush) unsent[record.id] = true;

@@ -1,5 +1,5 @@
 import {sameContent} from '../../utils/records/merge.js';
-import {fieldErrors, tidyRecord} from '../../utils/records/schema.js';
+import {readDraft} from '../../utils/records/schema.js';
 import {nextStamp} from '../../utils/records/stamp.js';
 import {canAdd} from '../premium/allowance.js';
 import {recordsWritten} from './recordsSlice.js';
@@ -25,12 +25,14 @@ export const writeRecords = edits => (dispatch, getState, api) => {
   for (let index = 0; index < edits.length; index++) {
     const {type, fields} = edits[index];
     const stored = fields.id ? tables[type][fields.id] : undefined;
-    const record = tidyRecord(type, stored ? {...stored, ...fields} : fields);
-    record.id ??= api.newId();
-    record.deleted ??= false;
-    record.updatedAt = nextStamp(stored, now);
+    const draft = stored ? {...stored, ...fields} : fields;
+    const record = {
+      id: draft.id ?? api.newId(),
+      updatedAt: nextStamp(stored, now),
+      deleted: draft.deleted ?? false,
+    };
 
-    const errors = fieldErrors(type, record);
+    const errors = readDraft(type, draft, record);
     if (errors) return {ok: false, reason: 'invalid', index, errors};
     const unchanged = stored && sameContent(stored, record);
     records.push(unchanged ? stored : record);

@@ -4,6 +4,7 @@ import {hookName} from '../hooks/names.js';
 import {formatQuantity} from '../materials/quantity.js';
 import {twinKey} from '../materials/twins.js';
 import {placeKey} from '../places/places.js';
+import {remembered} from '../records/remembered.js';
 import {splitTokens} from '../words/tokens.js';
 import {createRowReader} from './readRow.js';
 
@@ -24,7 +25,6 @@ export function createImportPlan({headers, mapping, catalogue, places, placeOf, 
   const readRow = createRowReader(headers, mapping);
   const plan = {edits: [], lines: [], skipped: [], warnings: []};
   const placeIds = new Map(places.map(place => [placeKey(place.name), place.id]));
-  const placeIdOfCell = new Map([['', places[0].id]]);
   const hookIds = new Map();
   const standing = new Map(
     materials.map(each => [`${placeOf(each.locationId).id}\n${twinKey(each)}`, each]),
@@ -37,14 +37,12 @@ export function createImportPlan({headers, mapping, catalogue, places, placeOf, 
     return id;
   }
 
-  function placeIdFor(name) {
-    if (!placeIdOfCell.has(name)) {
-      const key = placeKey(name);
-      if (!placeIds.has(key)) placeIds.set(key, create('location', {name, sortOrder: ++sortOrder}));
-      placeIdOfCell.set(name, placeIds.get(key));
-    }
-    return placeIdOfCell.get(name);
-  }
+  const placeIdFor = remembered(name => {
+    if (!name) return places[0].id;
+    const key = placeKey(name);
+    if (!placeIds.has(key)) placeIds.set(key, create('location', {name, sortOrder: ++sortOrder}));
+    return placeIds.get(key);
+  });
 
   function ownHookId(hook, line) {
     const key = `${makerKey(hook.manufacturer)} ${squash(hook.model)}`;
@@ -76,18 +74,16 @@ export function createImportPlan({headers, mapping, catalogue, places, placeOf, 
   plan.addRow = ({line, cells}) => {
     const {values, problem, warnings} = readRow(cells);
     if (problem) return plan.skipped.push({line, reason: problem});
-    const {category, name, brand, colour, size, quantity, unit, notes} = values;
-    const locationId = placeIdFor(values.location);
-    const hookId = hookIdFor(values, line);
-    const fields = {category, name, brand, colour, size, quantity, unit, notes, locationId, hookId};
+    values.locationId = placeIdFor(values.location);
+    values.hookId = hookIdFor(values, line);
 
-    const twin = standing.size > 0 && standing.get(`${locationId}\n${twinKey(fields)}`);
+    const twin = standing.size > 0 && standing.get(`${values.locationId}\n${twinKey(values)}`);
     if (twin) {
-      const reason = `Already in ${placeOf(locationId).name}: you have ${formatQuantity(twin.quantity, twin.unit)}, the file has ${formatQuantity(quantity, unit)}`;
+      const reason = `Already in ${placeOf(twin.locationId).name}: you have ${formatQuantity(twin.quantity, twin.unit)}, the file has ${formatQuantity(values.quantity, values.unit)}`;
       return plan.skipped.push({line, reason, duplicate: true});
     }
     if (warnings.length) plan.warnings.push(...warnings.map(reason => ({line, reason})));
-    plan.edits.push({type: 'material', fields});
+    plan.edits.push({type: 'material', fields: values});
     plan.lines.push(line);
   };
   return plan;

@@ -37,6 +37,7 @@ function quantityProblem(cell, quantity) {
   return quantity < 0 ? 'The quantity is negative' : `The quantity is above ${LIMITS.quantity}`;
 }
 
+const APOSTROPHE = 39;
 const quoted = cell => `"${cell.slice(0, 40)}"`;
 
 function lengthProblem(values) {
@@ -57,7 +58,8 @@ export function createRowReader(headers, mapping) {
   const text = cell => {
     if (!cell) return '';
     if (cell.length > longest) longest = cell.length;
-    return unguarded(cell.trim());
+    const trimmed = cell.trim();
+    return trimmed.charCodeAt(0) === APOSTROPHE ? unguarded(trimmed) : trimmed;
   };
 
   return cells => {

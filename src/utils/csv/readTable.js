@@ -30,7 +30,8 @@ function toText(bytes) {
   const text = ensureString(bytes);
   if (text.includes('\0'))
     throw new CsvRefusal('This is not readable text. Save it as CSV UTF-8 and try again.');
-  return text.includes('\r') ? text.replace(/\r\n?/g, '\n') : text;
+  // On Hermes, splitting is several times faster than a regular expression.
+  return text.split('\r\n').join('\n').split('\r').join('\n');
 }
 
 // `newline` is always given: papaparse's own guess takes quadratic time on Hermes.
@@ -55,6 +56,15 @@ function findHeader(lines) {
   });
   if (!best.fit) throw new CsvRefusal('This file is empty.');
   return best;
+}
+
+function hasMoreLinesThan(count, text) {
+  let at = -1;
+  for (let lines = 0; lines < count; lines++) {
+    at = text.indexOf('\n', at + 1);
+    if (at < 0) return false;
+  }
+  return true;
 }
 
 function countBreaks(cells) {
@@ -95,7 +105,7 @@ export function readTable(bytes) {
   const body = text.slice(bodyAt);
   // A file far past the limit is not parsed whole. The margin is for a spreadsheet's empty rows.
   const {data, errors, meta} = parse(body, header.delimiter, {preview: LIMITS.csvRows * 3});
-  const hasBreaks = data.length < body.split('\n', data.length + 1).length;
+  const hasBreaks = hasMoreLinesThan(data.length, body);
 
   const rows = [];
   for (let at = 0, line = header.at + 2; at < data.length; at++) {

@@ -7,8 +7,10 @@ import {isHookSize} from './sizes.js';
 // Which hook a model number names, however it is spaced: "TMC 200 R", "tmc200r", "Dai-Riki #135".
 
 const LONGEST_CODE = 7;
+const IS_SQUASHED = /^[0-9A-Za-z]*$/;
 
-export const squash = text => fold(text).replace(/[ -/:-@[-`{-~]/g, '');
+export const squash = text =>
+  IS_SQUASHED.test(text) ? text.toLowerCase() : fold(text).replace(/[ -/:-@[-`{-~]/g, '');
 
 /** A maker's name in one spelling: "TMC" and "Tiemco" give the same. */
 export const makerKey = remembered(manufacturer => readTerms(manufacturer)[0] ?? '');

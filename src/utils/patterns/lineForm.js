@@ -1,5 +1,5 @@
 import {parseQuantity} from '../materials/quantity.js';
-import {fieldErrors, tidyRecord} from '../records/schema.js';
+import {readDraft} from '../records/schema.js';
 import {readTerms} from '../words/readWords.js';
 import {CATEGORY_OF_WORD} from '../words/vocabulary/categories.js';
 import {lineFields} from './lines.js';
@@ -39,8 +39,8 @@ export function readLineForm({role, quantity, need}) {
     quantityNeeded: parseQuantity(quantity),
     ...(unmet ? {} : lineFields[need.kind](need.kind === 'material' ? need.material : need)),
   };
-  const wrong = Object.entries(
-    fieldErrors('recipeLine', tidyRecord('recipeLine', fields)) ?? {},
-  ).filter(([name]) => name in fields);
+  const wrong = Object.entries(readDraft('recipeLine', fields) ?? {}).filter(
+    ([name]) => name in fields,
+  );
   return wrong.length || unmet ? {errors: {...Object.fromEntries(wrong), ...unmet}} : {fields};
 }

@@ -18,7 +18,7 @@ import {LIMITS} from './limits.js';
 
 const always = () => true;
 const required = (label, rule, when = always) => ({label, rule, when});
-const optional = (label, rule) => ({label, rule});
+const optional = (label, rule) => ({label, rule, when: undefined});
 
 const shortText = text(LIMITS.text);
 const amount = number(0, LIMITS.quantity);
@@ -107,22 +107,7 @@ const FIELD_LISTS = new Map(
   ]),
 );
 
-// Indexed loops, here and below: these run for each field of an import, and on Hermes a
-// `for…of` costs more than the checks do.
-
-/** A message for each field that is wrong, by field name; null for a sound record. */
-export function fieldErrors(type, record) {
-  const fields = FIELD_LISTS.get(type);
-  let errors = null;
-  for (let at = 0; at < fields.length; at++) {
-    const field = fields[at];
-    const value = record[field.name];
-    const isAbsent = value === undefined || value === null || value === '';
-    const problem = isAbsent ? field.when?.(record) && 'is required' : field.rule(value);
-    if (problem) (errors ??= {})[field.name] = `${field.label} ${problem}`;
-  }
-  return errors;
-}
+const STAMPED_FIELDS = Object.keys(stamped).length;
 
 /** Why a change from outside (a server, a peer, a request) cannot be stored; null if it can. */
 export function changeError(change) {
@@ -132,20 +117,30 @@ export function changeError(change) {
   for (const name in record) {
     if (!FIELDS[type][name]?.rule) return `Unknown field ${name.slice(0, 40)}`;
   }
-  const errors = fieldErrors(type, record);
+  const errors = readFields(FIELD_LISTS.get(type), 0, record);
   return errors && Object.values(errors).join('; ');
 }
 
-/** The stored form of a draft: known fields only, text trimmed, empty fields left out. */
-export function tidyRecord(type, draft) {
-  const fields = FIELD_LISTS.get(type);
-  const record = {};
-  for (let at = 0; at < fields.length; at++) {
-    const {name} = fields[at];
-    const given = draft[name];
-    if (given === undefined || given === null) continue;
-    const value = typeof given === 'string' ? given.trim() : given;
-    if (value !== '' && (typeof value !== 'object' || value.length !== 0)) record[name] = value;
+/**
+ * Checks a draft's own fields, and copies them into `record` in their stored form: text trimmed,
+ * empty fields left out. Returns a message for each field that is wrong, or null.
+ */
+export const readDraft = (type, draft, record = {}) =>
+  readFields(FIELD_LISTS.get(type), STAMPED_FIELDS, draft, record);
+
+// One indexed loop: it runs for each field of an import, and on Hermes a `for…of` costs more than
+// the checks do. Without `tidied`, values are judged exactly as they stand.
+function readFields(fields, from, source, tidied) {
+  let errors = null;
+  for (let at = from; at < fields.length; at++) {
+    const {name, rule, when} = fields[at];
+    let value = source[name];
+    if (tidied && value)
+      value = typeof value === 'string' ? value.trim() : value.length === 0 ? '' : value;
+    const isAbsent = value === undefined || value === '' || value === null;
+    const problem = isAbsent ? when && when(source) && 'is required' : rule(value);
+    if (problem) (errors ??= {})[name] = `${fields[at].label} ${problem}`;
+    else if (tidied && !isAbsent) tidied[name] = value;
   }
-  return record;
+  return errors;
 }

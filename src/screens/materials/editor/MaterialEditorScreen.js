@@ -10,7 +10,7 @@ import {writeRecord} from '../../../store/records/writeRecords.js';
 import {materialLabel} from '../../../utils/materials/describe.js';
 import {changedNames, toFields, toForm} from '../../../utils/materials/form.js';
 import {likelyLocationId} from '../../../utils/materials/habits.js';
-import {fieldErrors, tidyRecord} from '../../../utils/records/schema.js';
+import {readDraft} from '../../../utils/records/schema.js';
 import {DetailPage} from '../../navigation/DetailPage.js';
 import {SaveFooter} from '../../navigation/SaveFooter.js';
 import {useLeaveGuard} from '../../navigation/useLeaveGuard.js';
@@ -25,7 +25,7 @@ function formForNew(state, draft = {}) {
 
 /** The errors that Save reported, less those that have been put right since. */
 function stillWrong(reported, form) {
-  const now = fieldErrors('material', tidyRecord('material', toFields(form)));
+  const now = readDraft('material', toFields(form));
   return Object.fromEntries(Object.entries(now ?? {}).filter(([name]) => name in reported));
 }
 
