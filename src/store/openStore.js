@@ -38,6 +38,7 @@ export function openStore(api) {
           storage,
           migrate,
           timeout: 0, // A slow read is not a failed one.
+          throttle: 50, // Lets the screen show an edit before the whole bench is serialised.
           serialize: false,
           deserialize: false,
         },
