@@ -58,12 +58,12 @@ export function createImportPlan({headers, mapping, catalogue, places, placeOf, 
 
   function hookIdFor({category, name, brand, hook_manufacturer: maker, hook_model: given}, line) {
     if (!given && category !== 'hook') return undefined;
-    // An exported own hook with no maker must find itself again, whatever the material's brand.
-    const manufacturer = maker || (given && findHook(catalogue, '', given)?.own ? '' : brand);
     const model = given || name;
     const cells = `${maker}\n${brand}\n${model}`;
     if (hookIds.has(cells)) return hookIds.get(cells);
 
+    // An exported own hook with no maker must find itself again, whatever the material's brand.
+    const manufacturer = maker || (given && findHook(catalogue, '', given)?.own ? '' : brand);
     const found = given
       ? findHook(catalogue, manufacturer, given)
       : hookInName(catalogue, manufacturer, name);

@@ -1,4 +1,5 @@
 // Whether a material is the thing asked for, or only like it.
+import {isColourWord} from './entry.js';
 
 // These never make another colour: "dun" is Medium Dun, and a maker's shade number is no word.
 const changesColour = word =>
@@ -20,7 +21,7 @@ export function colourTest({asked}) {
         isAsked(word.term) ||
         !changesColour(word) ||
         (!namesHue && word.role !== 'modifier') ||
-        (!word.role?.match(/hue|shade|modifier/) && nameTerms.includes(word.term)) ||
+        (!isColourWord(word) && nameTerms.includes(word.term)) ||
         (word.term === 'natural' && run.length > 1),
     );
   return ({colour, product: {name}, hook}) =>
